@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { queryClient } from './src/api/client';
+import { watchConnection } from './src/api/connection';
+import { ToastHost } from './src/components';
+import { startSession } from './src/features/auth';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { store } from './src/store';
+import { restoreDeviceState } from './src/store/deviceState';
+import { useTheme } from './src/theme';
+
+function ThemedApp() {
+  const { isDark } = useTheme();
+  return (
+    <>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <AppNavigator />
+      <ToastHost />
+    </>
+  );
+}
+
+export default function App() {
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    startSession();
+    restoreDeviceState(store).finally(() => setRestored(true));
+    return watchConnection();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Provider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <SafeAreaProvider>{isRestored && <ThemedApp />}</SafeAreaProvider>
+        </QueryClientProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,64 @@
+import expo from 'eslint-config-expo/flat.js';
+import js from '@eslint/js';
+import globals from 'globals';
+import { readdirSync } from 'node:fs';
+
+const foldersIn = parent =>
+  readdirSync(new URL(parent, import.meta.url), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+
+const onlyThroughIndex = (side, parent, features) =>
+  features.map(feature => ({
+    target: [`./${side}/!(features)/**`, `./${parent}/*.js`]
+      .filter(target => side !== parent || target.endsWith('.js'))
+      .concat(`./${parent}/!(${feature})/**`),
+    from: `./${parent}/${feature}`,
+    except: ['./index.js'],
+    message: 'Reach another feature through its index file.',
+  }));
+
+const backendFeatures = foldersIn('backend').filter(
+  folder => !['commands', 'data'].includes(folder),
+);
+
+const zones = [
+  { target: './domain', from: ['./src', './backend'] },
+  { target: './src', from: './backend' },
+  { target: './backend', from: './src' },
+  ...onlyThroughIndex('src', 'src/features', foldersIn('src/features')),
+  ...onlyThroughIndex('backend', 'backend', backendFeatures),
+];
+
+export default [
+  { ignores: ['build/', 'data/', '.expo/', 'ios/', 'android/'] },
+  js.configs.recommended,
+  ...expo,
+  {
+    settings: {
+      'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      // Packages resolve through `exports`, which this resolver does not read.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['{backend,bench,e2e,scripts,__tests__}/**', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+    rules: {
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
+  },
+  { files: ['__tests__/app/**'], languageOptions: { globals: globals.jest } },
+];

@@ -1,0 +1,56 @@
+// Builds the browser app, unless the last build came from the same sources.
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import {
+  filesUnder,
+  fingerprint,
+  inRoot,
+  runExpo,
+  stampMatches,
+} from './project.js';
+
+const SOURCES = [
+  'App.jsx',
+  'app.json',
+  'domain',
+  'index.js',
+  'package-lock.json',
+  'public',
+  'scripts/build-web.js',
+  'src',
+];
+const MAP_WORKER_FILES = ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs'];
+
+const webDir = inRoot(process.env.WEB_DIR ?? 'build/web');
+const stampFile = path.join(webDir, '.sources');
+const publicSettings = Object.entries(process.env).filter(([name]) =>
+  name.startsWith('EXPO_PUBLIC_'),
+);
+const sources = fingerprint(SOURCES, publicSettings.sort().join());
+
+function precompress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(
+    `${file}.br`,
+    brotliCompressSync(bytes, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+    }),
+  );
+}
+
+if (!stampMatches(stampFile, sources)) {
+  console.log('Building the app. The first build takes about a minute.');
+  runExpo(['export', '--platform', 'web', '--output-dir', webDir]);
+  for (const name of MAP_WORKER_FILES) {
+    copyFileSync(
+      inRoot('node_modules/maplibre-gl/dist', name),
+      path.join(webDir, name),
+    );
+  }
+  filesUnder(webDir)
+    .filter(file => /\.(m?js|css|ttf)$/.test(file))
+    .forEach(precompress);
+  writeFileSync(stampFile, sources);
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, useTheme } from '../theme';
+import { IconButton } from './buttons/IconButton';
+import { Text } from './Text';
+
+/**
+ * A page under the shared header. A tab's first page passes `back={false}`; a
+ * page that brings its own list passes `scroll={false}`.
+ */
+export function Screen({ title, back = true, scroll = true, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View
+        style={[
+          styles.header,
+          {
+            paddingTop: insets.top + 8,
+            backgroundColor: colors.card,
+            borderColor: colors.hairline,
+          },
+        ]}
+      >
+        {back && (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingBottom: insets.bottom + 24 },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, styles.column]}>{children}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER - 4,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1, paddingHorizontal: 4, paddingVertical: 10 },
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center' },
+  content: { padding: GUTTER, gap: 12 },
+});

@@ -1,0 +1,16 @@
+export { Button } from './buttons/Button';
+export { IconButton } from './buttons/IconButton';
+export { Touchable } from './buttons/Touchable';
+export { Card } from './Card';
+export { Choice } from './Choice';
+export { EmptyState } from './EmptyState';
+export { FadeInSection } from './FadeInSection';
+export { Field } from './Field';
+export { Icon, IconDisc } from './Icon';
+export { MenuRow } from './MenuRow';
+export { Notice } from './Notice';
+export { Screen } from './Screen';
+export { SkeletonRows } from './SkeletonRows';
+export { StatusPill } from './StatusPill';
+export { SectionLabel, Text } from './Text';
+export { showFailure, showToast, ToastHost } from './toasts';

@@ -1,0 +1,95 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SignInScreen } from '../features/auth';
+import {
+  CategoryGridScreen,
+  SavedScreen,
+  TopListScreen,
+} from '../features/lists';
+import { MapScreen } from '../features/map';
+import { MembershipScreen, PicksScreen } from '../features/membership';
+import { MyReportsScreen, ReportScreen } from '../features/reports';
+import { SearchScreen } from '../features/search';
+import {
+  CreditsScreen,
+  MoreScreen,
+  PrivacyScreen,
+  SettingsScreen,
+} from '../features/settings';
+import { useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const NO_HEADER = { headerShown: false };
+
+function TopListsTab() {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Categories" component={CategoryGridScreen} />
+      <Stack.Screen name="TopList" component={TopListScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function HomeTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={NO_HEADER}
+      backBehavior="history"
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={{ title: 'Map', icon: 'map-o' }}
+      />
+      <Tabs.Screen
+        name="TopLists"
+        component={TopListsTab}
+        options={{ title: 'Top lists', icon: 'list-ol' }}
+      />
+      <Tabs.Screen
+        name="Picks"
+        component={PicksScreen}
+        options={{ title: 'Picks', icon: 'star-o' }}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={{ title: 'More', icon: 'ellipsis-h' }}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const { isDark, colors } = useTheme();
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Saved" component={SavedScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="MyReports" component={MyReportsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Membership" component={MembershipScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
