@@ -1,0 +1,3 @@
+export { issuePassword, makeReviewer } from './accounts.js';
+export { optionalUser, requireReviewer, requireUser } from './guards.js';
+export { authRoutes } from './routes.js';

@@ -1,0 +1,3 @@
+export { requireState } from './position.js';
+export { findReport, recordDecision, reportsByStatus } from './queries.js';
+export { reportsRoutes } from './routes.js';

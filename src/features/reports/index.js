@@ -1,0 +1,2 @@
+export { MyReportsScreen } from './screens/MyReportsScreen';
+export { ReportScreen } from './screens/ReportScreen';

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import {
+  REPORT_TEXT_LENGTH,
+  isMissingPlace,
+  reportSchema,
+} from '../../../../domain/reportSchemas';
+import {
+  ISSUE_LABELS,
+  REPORT_MESSAGES,
+} from '../../../../domain/reportWording';
+import { errorMessage } from '../../../api/client';
+import { useOnline } from '../../../api/useOnline';
+import {
+  Button,
+  Choice,
+  MenuRow,
+  Notice,
+  Screen,
+  Text,
+} from '../../../components';
+import { FormField } from '../../../components/FormField';
+import { placeAddress } from '../../place';
+import { DiscardPrompt } from '../components/DiscardPrompt';
+import { PinField } from '../components/PinField';
+import { useSendReport } from '../hooks/useSendReport';
+
+const ISSUE_OPTIONS = Object.entries(ISSUE_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+const emptyReport = ({ place, name, pin }) => ({
+  placeId: place?.id ?? null,
+  issueType: place ? 'wrong_ownership' : 'missing_place',
+  text: name ?? '',
+  evidenceUrl: '',
+  proposedLat: pin?.lat ?? null,
+  proposedLon: pin?.lon ?? null,
+});
+
+/** Params: `{ place }`, or `{ missing: true, name?, pin? }`. */
+export function ReportScreen({ navigation, route: { params } }) {
+  const { place } = params;
+  const isOnline = useOnline();
+  const {
+    control,
+    handleSubmit,
+    formState: { isValid, dirtyFields },
+  } = useForm({
+    resolver: zodResolver(reportSchema),
+    mode: 'onChange',
+    defaultValues: emptyReport(params),
+  });
+  const { field: issue } = useController({ control, name: 'issueType' });
+  const isMissing = isMissingPlace({ issueType: issue.value });
+  const { submit, isSending, isSent, refusal } = useSendReport(handleSubmit);
+
+  useEffect(() => {
+    if (isSent) navigation.goBack();
+  }, [isSent, navigation]);
+
+  return (
+    <Screen title={place ? 'Report a mistake' : 'Report a missing place'}>
+      {place && (
+        <>
+          <MenuRow
+            icon="map-marker"
+            title={place.name}
+            subtitle={placeAddress(place)}
+          />
+          <Text variant="strong">Issue type</Text>
+          <Choice
+            label="Issue type"
+            options={ISSUE_OPTIONS}
+            value={issue.value}
+            onChange={issue.onChange}
+          />
+        </>
+      )}
+      {isMissing && <PinField control={control} />}
+      <FormField
+        control={control}
+        name="text"
+        label="Suggested correction"
+        placeholder={
+          isMissing
+            ? 'Its name, and what kind of business it is'
+            : 'What is wrong, and what it should say'
+        }
+        hint={`${REPORT_TEXT_LENGTH.min} to ${REPORT_TEXT_LENGTH.max} characters.`}
+        multiline
+      />
+      <FormField
+        control={control}
+        name="evidenceUrl"
+        label="Evidence link (optional)"
+        icon="link"
+        placeholder="https://"
+        hint="If approved, it may be shown as a source."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {!isOnline && <Notice tone="warning" message={REPORT_MESSAGES.offline} />}
+      {refusal && (
+        <Notice
+          tone="danger"
+          icon="exclamation-circle"
+          message={errorMessage(refusal)}
+        />
+      )}
+      <Button
+        label="Submit report"
+        busy={isSending}
+        disabled={!isValid || !isOnline}
+        onPress={submit}
+      />
+      <DiscardPrompt
+        hasDraft={
+          !isSent && Boolean(dirtyFields.text || dirtyFields.evidenceUrl)
+        }
+      />
+    </Screen>
+  );
+}
