@@ -20,7 +20,7 @@ const SOURCES = [
   'scripts/build-web.js',
   'src',
 ];
-const MAP_WORKER_FILES = ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs'];
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
 const webDir = inRoot(process.env.WEB_DIR ?? 'build/web');
 const stampFile = path.join(webDir, '.sources');
@@ -43,12 +43,10 @@ function precompress(file) {
 if (!stampMatches(stampFile, sources)) {
   console.log('Building the app. The first build takes about a minute.');
   runExpo(['export', '--platform', 'web', '--output-dir', webDir]);
-  for (const name of MAP_WORKER_FILES) {
-    copyFileSync(
-      inRoot('node_modules/maplibre-gl/dist', name),
-      path.join(webDir, name),
-    );
-  }
+  copyFileSync(
+    inRoot('node_modules/maplibre-gl/dist', MAP_WORKER),
+    path.join(webDir, MAP_WORKER),
+  );
   filesUnder(webDir)
     .filter(file => /\.(m?js|css|ttf)$/.test(file))
     .forEach(precompress);

@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, useTheme } from '../theme';
+import { GUTTER, SHEET_RADIUS, useTheme } from '../theme';
 import { IconButton } from './buttons/IconButton';
 import { Text } from './Text';
 
@@ -51,7 +51,7 @@ export function Screen({ title, back = true, scroll = true, children }) {
           contentContainerStyle={[
             styles.column,
             styles.content,
-            { paddingBottom: insets.bottom + 24 },
+            { paddingBottom: insets.bottom + GUTTER + SHEET_RADIUS },
           ]}
         >
           {children}

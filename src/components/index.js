@@ -14,3 +14,4 @@ export { SkeletonRows } from './SkeletonRows';
 export { StatusPill } from './StatusPill';
 export { SectionLabel, Text } from './Text';
 export { showFailure, showToast, ToastHost } from './toasts';
+export { Sheet, sheetHeights } from './Sheet';

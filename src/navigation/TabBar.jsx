@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
     marginHorizontal: -1,
+    // Screens run on beneath the rounded corners.
+    marginTop: -SHEET_RADIUS,
   },
   tab: {
     flex: 1,

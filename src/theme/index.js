@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { darkPalette, lightPalette } from './palettes';
 
+export { lighten } from './lighten';
 export { typeScale } from './typeScale';
 
 export const GUTTER = 16;

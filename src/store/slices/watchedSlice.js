@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { hasChangedHands } from '../../../domain/ownershipWording';
 import { deviceStateRestored } from '../deviceState';
 
 const RECENT_LIMIT = 30;
@@ -8,7 +9,7 @@ const without = (places, { id }) => places.filter(place => place.id !== id);
 // Whole records, as last seen: they open offline and show what has changed.
 const watchedSlice = createSlice({
   name: 'watched',
-  initialState: { saved: [], recent: [] },
+  initialState: { saved: [], recent: [], news: [] },
   reducers: {
     placeSaved(state, { payload }) {
       state.saved = [payload, ...without(state.saved, payload)];
@@ -23,10 +24,19 @@ const watchedSlice = createSlice({
       );
     },
     placesRefreshed(state, { payload }) {
-      const latest = place =>
-        payload.find(({ id }) => id === place.id) ?? place;
-      state.saved = state.saved.map(latest);
-      state.recent = state.recent.map(latest);
+      for (const place of payload) {
+        for (const list of [state.saved, state.recent]) {
+          const index = list.findIndex(({ id }) => id === place.id);
+          if (index < 0) continue;
+          if (hasChangedHands(list[index], place)) {
+            state.news = [...without(state.news, place), place];
+          }
+          list[index] = place;
+        }
+      }
+    },
+    newsRead(state, { payload }) {
+      state.news = without(state.news, payload);
     },
   },
   extraReducers: builder =>
@@ -36,6 +46,11 @@ const watchedSlice = createSlice({
     })),
 });
 
-export const { placeSaved, placeUnsaved, placeOpened, placesRefreshed } =
-  watchedSlice.actions;
+export const {
+  placeSaved,
+  placeUnsaved,
+  placeOpened,
+  placesRefreshed,
+  newsRead,
+} = watchedSlice.actions;
 export default watchedSlice.reducer;

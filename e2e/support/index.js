@@ -1,0 +1,10 @@
+export { expectAccessible } from './accessibility.js';
+export { needsBrowser, openApp } from './browser.js';
+export {
+  drawnPlaces,
+  drawnFeatures,
+  lookAt,
+  mapAtRest,
+  tapMapAt,
+  waitForPin,
+} from './map.js';

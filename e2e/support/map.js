@@ -1,0 +1,75 @@
+// Reads and drives the canvas through the map that the adapter leaves on its element.
+const MAP = '[data-testid=map]';
+
+const onMap = (page, action, argument) =>
+  page.locator(MAP).first().evaluate(action, argument);
+
+export async function mapAtRest(page) {
+  await page.locator(`${MAP} canvas`).first().waitFor();
+  for (let quietChecks = 0; quietChecks < 3;) {
+    await page.waitForTimeout(120);
+    const isQuiet =
+      (await onMap(page, ({ map }) => map.loaded() && !map.isMoving())) &&
+      (await page.getByLabel('Loading places').count()) === 0;
+    quietChecks = isQuiet ? quietChecks + 1 : 0;
+  }
+}
+
+export async function lookAt(page, { lat, lon }, zoom) {
+  await mapAtRest(page);
+  await onMap(page, ({ map }, camera) => void map.jumpTo(camera), {
+    center: [lon, lat],
+    zoom,
+  });
+  await mapAtRest(page);
+}
+
+/** What a layer has on screen: each feature's properties, with its position. */
+export const drawnFeatures = (page, layer) =>
+  onMap(
+    page,
+    ({ map }, id) =>
+      map
+        .queryRenderedFeatures({ layers: [id] })
+        .map(({ properties, geometry: { coordinates } }) => ({
+          ...properties,
+          lon: coordinates[0],
+          lat: coordinates[1],
+        })),
+    layer,
+  );
+
+export const drawnPlaces = async page => [
+  ...new Set((await drawnFeatures(page, 'dots')).map(({ name }) => name)),
+];
+
+/** Waits for a place's icon (or, with `layer` 'dots', its dot) and returns it. */
+export async function waitForPin(page, name, layer = 'pins') {
+  const pin = await page.waitForFunction(
+    ([selector, id, wanted]) => {
+      const map = document.querySelector(selector)?.map;
+      const found =
+        map?.getLayer(id) &&
+        map
+          .queryRenderedFeatures({ layers: [id] })
+          .find(({ properties }) => properties.name === wanted);
+      const [lon, lat] = found?.geometry.coordinates ?? [];
+      return found && { ...found.properties, lat, lon };
+    },
+    [MAP, layer, name],
+    { polling: 100 },
+  );
+  return pin.jsonValue();
+}
+
+export async function tapMapAt(page, { lat, lon }, options) {
+  const position = await onMap(
+    page,
+    ({ map }, point) => ({ ...map.project(point) }),
+    [lon, lat],
+  );
+  await page
+    .locator(MAP)
+    .first()
+    .click({ position, ...options });
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { categoryById } from '../../../../domain/categories';
+import { errorMessage, isUnreachable } from '../../../api/client';
+import {
+  EmptyState,
+  Notice,
+  Screen,
+  SkeletonRows,
+  Text,
+} from '../../../components';
+import { LocationPrompt, useOrigin } from '../../location';
+import { showPlaceOnMap } from '../../map';
+import { PlaceList, useNearestIndependents } from '../../place';
+
+const LIST_LENGTH = 50;
+
+export function TopListScreen({ navigation, route }) {
+  const category = categoryById(route.params.categoryId);
+  const { origin, fromDevice } = useOrigin();
+  // Opening a row moves the map, which must not reshuffle this list.
+  const [firstOrigin] = useState(origin);
+  const { rows, error, retry } = useNearestIndependents(
+    fromDevice ? origin : firstOrigin,
+    category.id,
+    LIST_LENGTH,
+  );
+
+  const header = (
+    <>
+      <LocationPrompt withoutLocation="Sorted by distance from the map center." />
+      {error && (
+        <Notice
+          icon="wifi"
+          message={
+            isUnreachable(error)
+              ? 'Offline — showing saved places'
+              : `${errorMessage(error)} Showing saved places.`
+          }
+          action={{ label: 'Retry', onPress: () => retry() }}
+        />
+      )}
+      {fromDevice && rows?.length > 0 && (
+        <Text variant="small" tone="secondaryText">
+          Independents, nearest to you first
+        </Text>
+      )}
+    </>
+  );
+  const nothingListed = error ? (
+    <EmptyState
+      icon="wifi"
+      title="None saved on this device"
+      message="The list fills in once the server answers."
+    />
+  ) : (
+    <EmptyState
+      icon="map-marker"
+      title="No independents of this kind on the map yet"
+      message="If you know one, tell us where it is."
+      action={{
+        label: 'Report a missing place',
+        onPress: () => navigation.navigate('Report', { missing: true }),
+      }}
+    />
+  );
+  return (
+    <Screen title={category.plural} scroll={false}>
+      <PlaceList
+        rows={rows ?? []}
+        header={header}
+        empty={rows ? nothingListed : <SkeletonRows />}
+        onOpen={showPlaceOnMap}
+      />
+    </Screen>
+  );
+}

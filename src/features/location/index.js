@@ -1,0 +1,3 @@
+export { locateDevice } from './api/locateDevice';
+export { LocationPrompt } from './components/LocationPrompt';
+export { US_CENTRE, useMapView, useOrigin } from './hooks/useOrigin';

@@ -1,0 +1,174 @@
+// The map adapter's browser side. MapCanvas.jsx describes the props.
+import { Asset } from 'expo-asset';
+import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { wrapLongitude } from '../../../../domain/cells';
+import { PIN_IMAGES } from '../../../assets/pins';
+import { useTheme } from '../../../theme';
+import { baseLayers } from '../data/baseLayers';
+import { moveDuration } from '../data/camera';
+import { collection } from '../data/features';
+import { SOURCE_OPTIONS, TAPPABLE_LAYERS } from '../data/layers';
+import { MAX_ZOOM, MIN_ZOOM } from '../data/zooms';
+import { useBaseMap } from '../hooks/useBaseMap';
+import { MapUnavailable } from './MapUnavailable';
+import './MapCanvas.css';
+
+setWorkerUrl('/maplibre-gl-worker.mjs');
+
+const TAP_REACH = 10;
+
+const toPoint = ({ lat, lng }) => ({ lat, lon: wrapLongitude(lng) });
+
+const viewOf = map => ({
+  centre: toPoint(map.getCenter()),
+  zoom: map.getZoom(),
+  box: map.getBounds().toArray().flat(),
+});
+
+function createMap(container, { lat, lon, zoom }, sourceIds) {
+  const sources = Object.fromEntries(
+    sourceIds.map(id => [
+      id,
+      { type: 'geojson', data: collection([]), ...SOURCE_OPTIONS[id] },
+    ]),
+  );
+  const map = new MapLibre({
+    container,
+    style: { version: 8, sources, layers: [] },
+    center: [lon, lat],
+    zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: false,
+    fadeDuration: 150,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.setMissingStyleImageResolver(async id => {
+    const { data } = await map.loadImage(Asset.fromModule(PIN_IMAGES[id]).uri);
+    if (!map.hasImage(id)) map.addImage(id, data, { pixelRatio: 3 });
+  });
+  return map;
+}
+
+function featuresNear(map, { x, y }) {
+  const reach = [
+    [x - TAP_REACH, y - TAP_REACH],
+    [x + TAP_REACH, y + TAP_REACH],
+  ];
+  const layers = TAPPABLE_LAYERS.filter(id => map.getLayer(id));
+  const exact = map.queryRenderedFeatures([x, y], {
+    layers: layers.filter(id => id !== 'dots'),
+  });
+  return exact.length > 0
+    ? exact
+    : map.queryRenderedFeatures(reach, { layers });
+}
+
+function syncLayers(map, layers, drawn) {
+  layers.forEach((layer, index) => {
+    const definition = JSON.stringify(layer);
+    if (drawn.get(layer.id) === definition) return;
+    if (drawn.has(layer.id)) map.removeLayer(layer.id);
+    map.addLayer(
+      layer,
+      layers.slice(index + 1).find(({ id }) => drawn.has(id))?.id,
+    );
+    drawn.set(layer.id, definition);
+  });
+}
+
+export function MapCanvas({
+  initialCamera,
+  destination,
+  sources,
+  layers,
+  coveredHeight = 0,
+  ...handlers
+}) {
+  const theme = useTheme();
+  const container = useRef(null);
+  const [map, setMap] = useState(null);
+  const [view, setView] = useState(null);
+  const [hasFailed, setFailed] = useState(false);
+  const [drawn] = useState(() => ({ sources: new Map(), layers: new Map() }));
+  const allSources = { ...useBaseMap(view), ...sources };
+  const allLayers = useMemo(
+    () => [...baseLayers(theme), ...layers],
+    [theme, layers],
+  );
+
+  const emit = useEffectEvent((name, value) => handlers[name]?.(value));
+  const start = useEffectEvent(() => {
+    try {
+      return createMap(
+        container.current,
+        initialCamera,
+        Object.keys(allSources),
+      );
+    } catch {
+      setFailed(true);
+      return null;
+    }
+  });
+
+  useEffect(() => {
+    const created = start();
+    if (!created) return undefined;
+    const settle = () => {
+      // A hidden tab's map has no size, and so no view worth loading.
+      if (!container.current?.clientWidth) return;
+      setView(viewOf(created));
+      emit('onViewChange', viewOf(created));
+    };
+    created.on('moveend', settle);
+    created.on('movestart', event => event.originalEvent && emit('onGesture'));
+    created.on('click', event =>
+      emit('onPress', {
+        point: toPoint(event.lngLat),
+        features: featuresNear(created, event.point),
+      }),
+    );
+    created.on('contextmenu', event =>
+      emit('onLongPress', toPoint(event.lngLat)),
+    );
+    created.once('style.load', () => setMap(created));
+    // Lets browser tests and the console see what is really drawn.
+    container.current.map = created;
+    settle();
+    return () => created.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    syncLayers(map, allLayers, drawn.layers);
+    for (const [id, data] of Object.entries(allSources)) {
+      if (drawn.sources.get(id) !== data) map.getSource(id).setData(data);
+      drawn.sources.set(id, data);
+    }
+  });
+
+  const moveTo = useEffectEvent(({ lat, lon, zoom }) => {
+    map.resize();
+    map.easeTo({
+      center: [lon, lat],
+      zoom: zoom ?? map.getZoom(),
+      offset: [0, -coveredHeight / 2],
+      duration: moveDuration(view, destination),
+    });
+  });
+  useEffect(() => {
+    if (map && destination) moveTo(destination);
+  }, [map, destination]);
+
+  if (hasFailed) {
+    return <MapUnavailable reason="This browser has WebGL turned off." />;
+  }
+  return <View ref={container} testID="map" style={styles.map} />;
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

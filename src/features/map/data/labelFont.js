@@ -1,0 +1,1 @@
+export const LABEL_FONT = ['DIN Pro Medium', 'Arial Unicode MS Regular'];

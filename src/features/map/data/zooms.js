@@ -1,0 +1,25 @@
+import { cellSize, MAX_CELL_LEVEL } from '../../../../domain/cells';
+
+export const MIN_ZOOM = 1.5;
+export const PINS_ZOOM = 12;
+export const NAMES_ZOOM = 15;
+export const NEIGHBOURHOOD_ZOOM = 15.2;
+export const CLOSE_ZOOM = 16.5;
+export const MAX_ZOOM = 19.5;
+
+const WORLD_POINTS = 512;
+const CLUSTER_CELL_POINTS = 300;
+const LOWER_48_DEGREES = 62;
+
+const degreesPerPoint = zoom => 360 / (WORLD_POINTS * 2 ** zoom);
+
+export const wholeCountryZoom = width =>
+  Math.min(4, Math.log2((degreesPerPoint(0) * width) / LOWER_48_DEGREES));
+
+/** The cell level at which a few requests cover a phone's screen. */
+export function clusterLevel(zoom) {
+  const degrees =
+    degreesPerPoint(Math.floor(Math.min(zoom, PINS_ZOOM - 1))) *
+    CLUSTER_CELL_POINTS;
+  return Math.min(MAX_CELL_LEVEL, Math.round(Math.log2(degrees / cellSize(0))));
+}

@@ -1,0 +1,3 @@
+export { showPlaceOnMap, showPointOnMap } from './api/showOnMap';
+export { PinPicker } from './components/PinPicker';
+export { MapScreen } from './screens/MapScreen';

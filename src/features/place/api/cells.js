@@ -1,0 +1,66 @@
+import {
+  boxContains,
+  cellId,
+  splitAtAntimeridian,
+} from '../../../../domain/cells';
+import { unpackPlaces } from '../../../../domain/packed';
+import { api, queryClient } from '../../../api/client';
+import { store } from '../../../store';
+import { placesRefreshed } from '../../../store/slices/watchedSlice';
+import { readAnswer, savedUrls } from './deviceCache';
+import { savedAnswerQuery } from './savedAnswerQuery';
+
+const CELL_URL = /^\/places\?bbox=([^&]+)/;
+
+const cellUrl = cell => `/places?bbox=${cellId(cell)}&format=packed`;
+
+function noticeChanges(places) {
+  const { saved, recent } = store.getState().watched;
+  const watchedIds = new Set([...saved, ...recent].map(({ id }) => id));
+  const watched = places.filter(({ id }) => watchedIds.has(id));
+  if (watched.length > 0) store.dispatch(placesRefreshed(watched));
+}
+
+export const cellQuery = cell =>
+  savedAnswerQuery(cellUrl(cell), unpackPlaces, noticeChanges);
+
+export const nearestQuery = (cell, categoryId) =>
+  savedAnswerQuery(
+    `/places/nearest?bbox=${cellId(cell)}&category=${categoryId}&format=packed`,
+    unpackPlaces,
+  );
+
+/** A cell of any size, straight from the server and not kept on the device. */
+export async function fetchPackedCell(cell) {
+  const places = unpackPlaces((await api.get(cellUrl(cell))).data);
+  noticeChanges(places);
+  return places;
+}
+
+const overlaps = (a, b) =>
+  a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
+
+async function readCell(url) {
+  const inMemory = queryClient.getQueryData(['saved', url]);
+  if (inMemory) return inMemory;
+  const text = await readAnswer(url);
+  return text ? unpackPlaces(JSON.parse(text)) : [];
+}
+
+/** The places in a box that the map has loaded, now or on an earlier day. */
+export async function cachedPlaces(box) {
+  const parts = splitAtAntimeridian(box);
+  const inMemory = queryClient
+    .getQueriesData({ queryKey: ['saved'] })
+    .map(([[, url]]) => url);
+  const places = new Map();
+  for (const url of new Set([...(await savedUrls()), ...inMemory])) {
+    const edges = CELL_URL.exec(url)?.[1].split(',').map(Number);
+    if (!edges || !parts.some(part => overlaps(part, edges))) continue;
+    for (const place of await readCell(url)) {
+      if (parts.some(part => boxContains(part, place)))
+        places.set(place.id, place);
+    }
+  }
+  return [...places.values()];
+}

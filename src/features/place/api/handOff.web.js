@@ -1,0 +1,15 @@
+import { showToast } from '../../../components';
+
+export const directionsUrl = ({ lat, lon }) =>
+  `https://www.openstreetmap.org/directions?route=%3B${lat}%2C${lon}`;
+
+export async function shareText(text) {
+  if (navigator.share) {
+    await navigator.share({ text }).catch(error => {
+      if (error.name !== 'AbortError') throw error;
+    });
+    return;
+  }
+  await navigator.clipboard.writeText(text);
+  showToast({ title: 'Copied', message: text });
+}

@@ -1,0 +1,35 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { CATEGORY_GROUPS } from '../../../../domain/categories';
+import { GLYPH_IMAGES } from '../../../assets/pins';
+import { lighten, useTheme } from '../../../theme';
+import { categoryOf } from '../data/categoryOf';
+
+export function CategoryDisc({ categoryId, size = 44 }) {
+  const { isDark } = useTheme();
+  const { id, group } = categoryOf({ categoryId });
+  const { color } = CATEGORY_GROUPS[group];
+  const glyphSize = Math.round(size * 0.52);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        {
+          width: size,
+          height: size,
+          backgroundColor: `${color}${isDark ? '59' : '1f'}`,
+        },
+      ]}
+    >
+      <Image
+        source={GLYPH_IMAGES[id]}
+        tintColor={isDark ? lighten(color) : color}
+        style={{ width: glyphSize, height: glyphSize }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
+});

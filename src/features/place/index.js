@@ -1,0 +1,11 @@
+export { cachedPlaces, cellQuery, fetchPackedCell } from './api/cells';
+export { savedAnswerQuery } from './api/savedAnswerQuery';
+export { CategoryDisc } from './components/CategoryDisc';
+export { PlaceCard } from './components/PlaceCard';
+export { PlaceList } from './components/PlaceList';
+export { PlaceRow } from './components/PlaceRow';
+export { placeAddress } from './data/placeText';
+export { useNearestIndependents } from './hooks/useNearestIndependents';
+export { useSavedPlaceRefresh } from './hooks/useSavedPlaceRefresh';
+export { categoryOf } from './data/categoryOf';
+export { openLink } from './api/openLink';
