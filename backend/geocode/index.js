@@ -1,0 +1,2 @@
+export { indexAddresses } from './queries.js';
+export { geocodeRoutes } from './routes.js';
