@@ -1,0 +1,2 @@
+export { membershipRoutes } from './routes.js';
+export { cancelMembership, membershipOf } from './subscriptions.js';

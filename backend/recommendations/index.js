@@ -1,0 +1,3 @@
+export { readyCategoryIds } from './queries.js';
+export { recommendationsRoutes } from './routes.js';
+export { seedSamplePicks } from './sample.js';

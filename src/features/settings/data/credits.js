@@ -1,0 +1,74 @@
+export const CREDITS = [
+  {
+    heading: 'Places',
+    sources: [
+      {
+        name: '© OpenStreetMap contributors',
+        detail: 'Shops, addresses and streets. Open Database License 1.0.',
+        url: 'https://www.openstreetmap.org/copyright',
+      },
+    ],
+  },
+  {
+    heading: 'Ownership',
+    note: 'Brand owners were compiled by an AI model from these sources and from news pages, and no person has checked them. Each card names its own source, partner lists included.',
+    sources: [
+      {
+        name: 'Is Private Equity Owned?',
+        detail:
+          'By Agu Valeriani, CC BY 4.0. Changed: US storefronts only, with lender-owned and minority-held brands shown as chains.',
+        url: 'https://github.com/avaleriani/isprivateequityowned',
+      },
+      {
+        name: 'enshittified-demystified',
+        detail: 'Model-written research notes. Facts only, second-hand.',
+        url: 'https://github.com/imanolgh/enshittified-demystified',
+      },
+      {
+        name: 'name-suggestion-index',
+        detail: 'Chain names, ids and websites. BSD 3-Clause.',
+        url: 'https://github.com/osmlab/name-suggestion-index',
+      },
+    ],
+  },
+  {
+    heading: 'Map and icons',
+    sources: [
+      {
+        name: '© Mapbox',
+        detail: 'The map in the phone app.',
+        url: 'https://www.mapbox.com/about/maps/',
+      },
+      {
+        name: 'MapLibre GL JS',
+        detail: 'The map in the browser. BSD 3-Clause.',
+        url: 'https://maplibre.org/',
+      },
+      {
+        name: 'us-atlas',
+        detail: 'State outlines from the US Census Bureau. ISC.',
+        url: 'https://github.com/topojson/us-atlas',
+      },
+      {
+        name: 'country-coder',
+        detail: 'National borders. ISC.',
+        url: 'https://github.com/rapideditor/country-coder',
+      },
+      {
+        name: 'Maki',
+        detail: 'Category icons. CC0.',
+        url: 'https://github.com/mapbox/maki',
+      },
+      {
+        name: 'Temaki',
+        detail: 'Category icons. CC0.',
+        url: 'https://github.com/rapideditor/temaki',
+      },
+      {
+        name: 'Font Awesome 4',
+        detail: 'Interface icons by Dave Gandy. SIL Open Font License 1.1.',
+        url: 'https://fontawesome.com/v4/license/',
+      },
+    ],
+  },
+];
