@@ -1,0 +1,66 @@
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { UserError } from '../errors.js';
+import { importPartnerList } from '../partners/index.js';
+
+const MAX_MEGABYTES = 50;
+const PLACES_NAMED = 3;
+
+async function readListFile(file) {
+  // npm runs scripts in the project's folder, not in the one the user is in.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  try {
+    if ((await stat(path)).size <= MAX_MEGABYTES * 1e6)
+      return await readFile(path);
+  } catch (error) {
+    throw new UserError(`Cannot read ${file} (${error.code}).`);
+  }
+  throw new UserError(
+    `${file} is over ${MAX_MEGABYTES} MB. Split it into several sources.`,
+  );
+}
+
+function describePlaces(places) {
+  const more = places.length - PLACES_NAMED;
+  return `could be ${places.slice(0, PLACES_NAMED).join(' or ')}${more > 0 ? `, or ${more} more` : ''}`;
+}
+
+function printSection(title, rows) {
+  if (rows.length === 0) return;
+  const lines = rows.map(
+    ({ line, name, reason, places }) =>
+      `  line ${line}: ${name}: ${reason ?? describePlaces(places)}`,
+  );
+  console.log(`${title}:\n${lines.join('\n')}`);
+}
+
+export function register(program, withDatabase) {
+  program
+    .command('import-owners')
+    .description('import a partner’s CSV list of locations and their owners')
+    .argument(
+      '<file>',
+      'a CSV with name, owner, status and where each location is',
+    )
+    .requiredOption(
+      '--source <name>',
+      'the name on place cards; importing it again replaces its rows',
+    )
+    .option(
+      '--force',
+      'replace the list even if over a fifth of its rows are gone',
+    )
+    .action(async (file, { source, force }) => {
+      const text = await readListFile(file);
+      await withDatabase(async ({ db }) => {
+        const { rows, replaced, matched, unmatched, ambiguous, unreadable } =
+          await importPartnerList(db, { text, source, force });
+        printSection('Unmatched, and tried again after each import', unmatched);
+        printSection('Ambiguous, so applied to no place', ambiguous);
+        printSection('Unreadable, so left out', unreadable);
+        console.log(
+          `${source}: ${rows} rows stored${replaced ? ` in place of ${replaced}` : ''}; ${matched} matched, ${unmatched.length} unmatched, ${ambiguous.length} ambiguous, ${unreadable.length} unreadable.`,
+        );
+      });
+    });
+}

@@ -1,0 +1,60 @@
+import { isDeepStrictEqual } from 'node:util';
+import { retire, visibleAt } from '../db/index.js';
+import { relinkPartnerRows } from '../partners/index.js';
+import { revise } from '../places/index.js';
+import { decideOwnership } from './decide.js';
+import { linkNamesakes } from './namesakes.js';
+import { factsFingerprint } from './shippedFacts.js';
+
+async function appliedFingerprint(db, generation) {
+  const row = await db
+    .selectFrom('ownership_facts')
+    .select('fingerprint')
+    .where(visibleAt(generation))
+    .executeTakeFirst();
+  return row?.fingerprint;
+}
+
+function isOutdated(entry) {
+  const { rule, evidence, ...fields } = decideOwnership(entry);
+  return Object.entries(fields).some(
+    ([field, value]) => !isDeepStrictEqual(entry.record[field], value),
+  );
+}
+
+async function applyShippedFacts(revision) {
+  const { db, generation } = revision;
+  const fingerprint = factsFingerprint();
+  const applied = await appliedFingerprint(db, generation);
+  if (applied === fingerprint) return;
+
+  // With none on record, this revision's places are the database's first.
+  if (applied) {
+    for await (const entries of revision.scan()) {
+      await revision.save(entries.filter(isOutdated));
+    }
+  }
+  await revision.write(async trx => {
+    await retire(trx, 'ownership_facts', generation, eb =>
+      eb('fingerprint', '!=', fingerprint),
+    );
+    await trx
+      .insertInto('ownership_facts')
+      .values({ fingerprint, born: generation })
+      .execute();
+  });
+}
+
+/** Brings the evidence that spans places up to date. An import's last step. */
+export async function refreshOwnership(revision) {
+  await applyShippedFacts(revision);
+  await linkNamesakes(revision);
+  await relinkPartnerRows(revision);
+}
+
+/** Decides stored places again if the shipped facts have changed since. */
+export async function applyUpdatedFacts(db) {
+  const applied = await appliedFingerprint(db);
+  if (applied && applied !== factsFingerprint())
+    await revise(db, refreshOwnership);
+}

@@ -1,0 +1,2 @@
+export { importPartnerList } from './importList.js';
+export { relinkPartnerRows } from './link.js';

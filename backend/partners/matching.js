@@ -1,0 +1,193 @@
+import { metresBetween } from '../../domain/distance.js';
+import {
+  distinctiveWords,
+  spellingsOf,
+  splitHouseNumber,
+} from '../../domain/search/streets.js';
+import { foldText, foldedWords } from '../../domain/text.js';
+import {
+  isGenericWord,
+  nameWords,
+  ownDomain,
+  singular,
+  tradesOf,
+  withKin,
+} from '../ownership/index.js';
+
+export const SAME_SPOT_METRES = 150;
+const ELSEWHERE_METRES = 1000;
+// Wider than SAME_SPOT_METRES at every US latitude, so nine squares hold a spot.
+const GRID_DEGREES = 0.005;
+const UNIT = /(,|\s#|\s(suite|ste|unit|apt|floor|fl|bldg)\b).*$/i;
+const FIRM_EVIDENCE = ['osmId', 'phone', 'street', 'position'];
+
+/** The words that tell one shop from another of its trade. */
+export const tellingWords = name =>
+  nameWords(name)
+    .filter(word => !isGenericWord(word) && !/^\d{3,}$/.test(word))
+    .map(word => spellingsOf(singular(word))[0]);
+
+function readStreet(address) {
+  const { house, street } = splitHouseNumber(address ?? '');
+  if (!house) return null;
+  const words = foldedWords(street.replace(UNIT, '')).map(word =>
+    spellingsOf(word)[0].replace(/^(\d+)(st|nd|rd|th)$/, '$1'),
+  );
+  const core = distinctiveWords(words);
+  return {
+    key: `${parseInt(house, 10)} ${core.join(' ')}`,
+    rest: words.filter(word => !core.includes(word)),
+  };
+}
+
+/** A partner's row or a place, in the form in which the two are compared. */
+export function describe({
+  name,
+  street,
+  city,
+  state,
+  zip,
+  phones,
+  website,
+  lat,
+  lon,
+  osmId,
+}) {
+  return {
+    nameKey: nameWords(name).join(''),
+    telling: tellingWords(name),
+    trades: nameWords(name).flatMap(tradesOf),
+    street: readStreet(street),
+    city: city ? foldText(city) : null,
+    zip: zip?.slice(0, 5) ?? null,
+    domain: ownDomain(website),
+    state,
+    phones,
+    lat,
+    lon,
+    osmId,
+  };
+}
+
+const includesAll = (words, others) =>
+  others.every(word => words.includes(word));
+const eitherHolds = (a, b) => includesAll(a, b) || includesAll(b, a);
+const agree = (a, b) => Boolean(a) && a === b;
+const differ = (a, b) => Boolean(a && b) && a !== b;
+
+/** "Elm Vet" is like "Elm Veterinary Hospital", and unlike "Elm Café". */
+function namesAreAlike(row, place) {
+  if (row.telling.length === 0 || place.telling.length === 0) return false;
+  const kin = withKin([place.categoryId]);
+  const fitsTrade =
+    row.trades.length === 0 || row.trades.some(id => kin.has(id));
+  return fitsTrade && eitherHolds(row.telling, place.telling);
+}
+
+/** What shows a row and a place to be one location; nothing if they are not. */
+function evidenceFor(row, place) {
+  if (differ(row.state, place.state)) return [];
+  const metres = row.lat === null ? null : metresBetween(row, place);
+  const sameName = agree(row.nameKey, place.nameKey);
+  const sameTown = agree(row.zip, place.zip) || agree(row.city, place.city);
+  const otherTown =
+    !sameTown && (differ(row.zip, place.zip) || differ(row.city, place.city));
+  const sameStreet =
+    agree(row.street?.key, place.street?.key) &&
+    eitherHolds(row.street.rest, place.street.rest);
+  const otherStreet = Boolean(row.street && place.street) && !sameStreet;
+  const sameSpot = metres !== null && metres <= SAME_SPOT_METRES;
+  const isFarOff = metres > ELSEWHERE_METRES;
+  const samePhone = row.phones.some(phone => place.phones.includes(phone));
+  const otherPhone =
+    row.phones.length > 0 && place.phones.length > 0 && !samePhone;
+  const isElsewhere = isFarOff || otherTown || otherStreet;
+
+  const signs = {
+    osmId: agree(row.osmId, place.osmId),
+    // Branches often share one number.
+    phone: samePhone && !isFarOff && (!otherStreet || sameSpot),
+    street:
+      sameStreet &&
+      !isFarOff &&
+      !otherTown &&
+      (sameTown || sameName || Boolean(row.state)),
+    position: sameSpot,
+    domain: agree(row.domain, place.domain) && !isElsewhere && !otherPhone,
+    town:
+      sameName &&
+      sameTown &&
+      !isElsewhere &&
+      !otherPhone &&
+      !differ(row.zip, place.zip),
+  };
+  const evidence = Object.keys(signs).filter(sign => signs[sign]);
+  // A buyer may rename a shop, but a new tenant does not get its phone number.
+  const isRenamed =
+    signs.phone && (signs.osmId || signs.street || signs.domain);
+  return sameName || isRenamed || namesAreAlike(row, place) ? evidence : [];
+}
+
+function gridKey({ lat, lon }, north = 0, east = 0) {
+  return `grid ${Math.floor(lat / GRID_DEGREES) + north} ${Math.floor(lon / GRID_DEGREES) + east}`;
+}
+
+function lookupKeys(location) {
+  const { osmId, phones, street, domain, zip, city, nameKey, telling } =
+    location;
+  return [
+    osmId,
+    ...phones,
+    street && `street ${street.key}`,
+    domain && `domain ${domain} ${telling.join(' ') || nameKey}`,
+    zip && `zip ${zip} ${nameKey}`,
+    city && `city ${city} ${nameKey}`,
+  ].filter(Boolean);
+}
+
+/** Keeps the places that no other beats on every count. */
+function strongest(candidates) {
+  const pinned = candidates.filter(({ evidence }) =>
+    evidence.includes('osmId'),
+  );
+  if (pinned.length > 0) return pinned;
+  const firm = candidates
+    .map(({ place, evidence }) => ({
+      place,
+      evidence: evidence.filter(sign => FIRM_EVIDENCE.includes(sign)),
+    }))
+    .filter(({ evidence }) => evidence.length > 0);
+  if (firm.length === 0) return candidates;
+  const all = [...new Set(firm.flatMap(({ evidence }) => evidence))];
+  const complete = firm.filter(({ evidence }) => includesAll(evidence, all));
+  return complete.length > 0 ? complete : firm;
+}
+
+/**
+ * Indexes described places. The function it returns gives the places that a
+ * described row may mean: one is a match, and more are an ambiguity.
+ */
+export function createMatcher(places) {
+  const index = new Map();
+  for (const place of places) {
+    for (const key of [...lookupKeys(place), gridKey(place)]) {
+      if (!index.has(key)) index.set(key, []);
+      index.get(key).push(place);
+    }
+  }
+  return row => {
+    const around =
+      row.lat === null
+        ? []
+        : [-1, 0, 1].flatMap(north =>
+            [-1, 0, 1].map(east => gridKey(row, north, east)),
+          );
+    const nearby = new Set(
+      [...lookupKeys(row), ...around].flatMap(key => index.get(key) ?? []),
+    );
+    const candidates = [...nearby]
+      .map(place => ({ place, evidence: evidenceFor(row, place) }))
+      .filter(({ evidence }) => evidence.length > 0);
+    return strongest(candidates).map(({ place }) => place);
+  };
+}
