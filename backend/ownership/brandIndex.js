@@ -89,7 +89,11 @@ export function buildBrandIndex(shipped) {
     byDomain: new Map(),
     byName: new Map(),
     byOperator: new Map(),
-    productIds: new Set(),
+    productIds: new Set(
+      shipped.chains
+        .filter(chain => productNames.has(keyOf(chain.name)))
+        .map(chain => chain.wikidata),
+    ),
     productNames,
     chainsListedOn: shipped.chainsListedOn,
   };
@@ -141,10 +145,7 @@ export function buildBrandIndex(shipped) {
   }
 
   function addChain(chain) {
-    if (productNames.has(keyOf(chain.name))) {
-      index.productIds.add(chain.wikidata);
-      return;
-    }
+    if (index.productIds.has(chain.wikidata)) return;
     const research = ownershipByChain.get(chain);
     const brand = {
       name: chain.brand,
@@ -168,6 +169,16 @@ export function buildBrandIndex(shipped) {
       const most =
         tellingWordsOf(name).length > 1 ? STRENGTH.distinct : STRENGTH.plain;
       addSpelling(index.byName, name, brand, Math.min(strength(name), most));
+    }
+    if (exactKey(chain.brand) !== exactKey(chain.name)) {
+      // "CoCo" is a chain among bubble tea shops, and nowhere else.
+      const ownTrade = { ...brand, fits: new Set(chain.categories) };
+      addSpelling(
+        index.byName,
+        chain.brand,
+        ownTrade,
+        Math.min(strength(chain.brand), STRENGTH.plain),
+      );
     }
     for (const stem of withoutTrade(chain.name)) {
       const isCoined = strength(stem) === STRENGTH.unique;

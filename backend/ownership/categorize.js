@@ -1,5 +1,6 @@
 import { CATEGORIES } from '../../domain/categories.js';
-import { foldText } from '../../domain/text.js';
+import { foldText, foldedWords } from '../../domain/text.js';
+import { singular } from './vocabulary.js';
 
 /** In order of precedence: a café that also sells books is a café. */
 export const BUSINESS_KEYS = [
@@ -57,6 +58,25 @@ const SEARCH_TERMS = new Map(
   CATEGORIES.map(({ id, searchTerms }) => [id, new Set(searchTerms)]),
 );
 
+const phraseOf = text => ` ${foldedWords(text).map(singular).join(' ')} `;
+
+// Longest first, so that "fish market" is found before "market".
+const SHOP_PHRASES = CATEGORIES.filter(
+  ({ id, group }) => id !== 'other' && group !== 'food',
+)
+  .flatMap(({ id, searchTerms }) =>
+    searchTerms.map(term => ({ id, phrase: phraseOf(term) })),
+  )
+  .sort((a, b) => b.phrase.length - a.phrase.length);
+
+/** For `shop=art_supplies`, or "Elm Smoke Shop" mapped only as `shop=yes`. */
+function categoryInWords({ value }, tags) {
+  const text = phraseOf(value === 'yes' ? (tags.name ?? '') : value);
+  return (
+    SHOP_PHRASES.find(({ phrase }) => text.includes(phrase))?.id ?? 'other'
+  );
+}
+
 function tagValues(text) {
   if (!text) return [];
   return text
@@ -78,7 +98,7 @@ function categoryOfTag(key, value, tags) {
 }
 
 /** Each `{ key, value, categoryId }` by which the tags describe a business. */
-export function businessKinds(tags) {
+function businessKinds(tags) {
   const kinds = [];
   for (const key of BUSINESS_KEYS) {
     for (const value of tagValues(tags[key])) {
@@ -118,7 +138,9 @@ export function categorize(tags) {
   if (kinds.length === 0) return null;
 
   const main = kinds.find(kind => kind.categoryId !== 'other') ?? kinds[0];
-  const categoryId = narrow(main.categoryId, tags);
+  const broad =
+    main.categoryId === 'other' ? categoryInWords(main, tags) : main.categoryId;
+  const categoryId = narrow(broad, tags);
   const keywords = [
     ...KEYWORD_KEYS.flatMap(key => tagValues(tags[key])),
     ...kinds

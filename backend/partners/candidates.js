@@ -74,7 +74,9 @@ export async function findCandidates(revision, rows) {
     revision,
     await candidateSerials(revision, rows),
   )) {
-    for (const { serial, record } of entries.filter(entry => !entry.removed)) {
+    for (const { serial, record } of entries.filter(
+      entry => !(entry.review?.closed ?? entry.removed),
+    )) {
       places.push({
         ...describe({
           ...record,

@@ -1,6 +1,7 @@
 import { format, isValid, parse } from 'date-fns';
 import { foldText } from '../../domain/text.js';
 import { STATE_CODES } from '../coverage/index.js';
+import { UserError } from '../errors.js';
 
 /** A cell that cannot be read. Its row is left out, with this as the reason. */
 export class CellError extends Error {}
@@ -33,6 +34,7 @@ const DATE_FORMATS = Object.entries({
   patterns.map(pattern => ({ precision, pattern })),
 );
 const TIME_OF_DAY = /[T ]\d{1,2}:\d\d.*$/;
+const DAY_FIRST = /^(1[3-9]|2\d|3[01])\/(0?[1-9]|1[0-2])\/\d+$/;
 const FIRST_YEAR = 1800;
 const LAST_YEAR = 2100;
 // Two-digit years are read as the nearest to this one: 1940 to 2039.
@@ -54,9 +56,15 @@ export function readDate(text) {
     .replace(TIME_OF_DAY, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b|(?<=[a-z])\.|,/gi, ' ')
     .replace(/\bsept\b/i, 'Sep')
-    .replace(/[-.]/g, '/')
+    .replaceAll('-', '/')
     .replace(/\s+/g, ' ')
     .trim();
+  if (DAY_FIRST.test(plain)) {
+    // The file's other dates would be misread, so all of it is refused.
+    throw new UserError(
+      `"${text}" has the day first. Write dates as month/day/year or year-month-day.`,
+    );
+  }
   for (const { pattern, precision } of DATE_FORMATS) {
     const date = parse(plain, pattern, CENTURY_PIVOT);
     if (

@@ -170,6 +170,8 @@ export function readList(text) {
     try {
       rows.push({ line, ...toRow(cellsByColumn(columns, cells)) });
     } catch (error) {
+      if (error instanceof UserError)
+        throw new UserError(`Line ${line}: ${error.message}`);
       if (!(error instanceof CellError)) throw error;
       unreadable.push({
         line,

@@ -76,7 +76,7 @@ export default [
     group: 'health',
     icon: 'maki-heart',
     searchTerms:
-      'vitamins, supplements, herbalist, medical supply, hearing aids',
+      'vitamins, supplements, herbalist, herbs, ginseng, medical supply, hearing aids',
     osm: {
       shop: 'nutrition_supplements herbalist medical_supply hearing_aids mobility',
       healthcare: 'audiologist',

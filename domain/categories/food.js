@@ -117,7 +117,7 @@ export default [
     plural: 'Grocers',
     group: 'groceries',
     icon: 'maki-grocery',
-    searchTerms: 'grocer, grocery, grocery store, supermarket, food market',
+    searchTerms: 'grocer, grocery, grocery store, supermarket, market, mart',
     osm: { shop: 'supermarket grocery food frozen_food health_food organic' },
   },
   {

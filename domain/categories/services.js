@@ -82,7 +82,7 @@ export default [
     plural: 'Travel & tickets',
     group: 'services',
     icon: 'maki-suitcase',
-    searchTerms: 'travel agent, travel agency, tickets',
+    searchTerms: 'travel, travel agent, travel agency, tickets',
     osm: { shop: 'travel_agency ticket' },
   },
   {

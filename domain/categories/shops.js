@@ -78,7 +78,8 @@ export default [
     plural: 'Electronics',
     group: 'shops',
     icon: 'temaki-electronic',
-    searchTerms: 'electronics, computers, computer repair, cameras, audio',
+    searchTerms:
+      'electronics, computers, computer repair, cameras, audio, stereo',
     osm: {
       shop: 'electronics computer hifi camera radiotechnics',
       craft: 'electronics_repair',
@@ -120,6 +121,15 @@ export default [
     icon: 'temaki-pipe',
     searchTerms: 'smoke shop, tobacco, cigars, vape, cannabis, dispensary',
     osm: { shop: 'tobacco e-cigarette cannabis vape hookah cbd' },
+  },
+  {
+    id: 'adult',
+    label: 'Adult store',
+    plural: 'Adult stores',
+    group: 'shops',
+    icon: 'temaki-bikini',
+    searchTerms: 'adult store, sex shop',
+    osm: { shop: 'erotic' },
   },
   {
     id: 'department',

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  applyUpdatedFacts,
+  refreshOwnership,
+} from '../../backend/ownership/index.js';
+import { findPlace, findPlaces, revise } from '../../backend/places/index.js';
+import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
+
+const shops = (count, facts) =>
+  Array.from({ length: count }, (_, index) => makeFacts(facts(index)));
+
+async function statusesOf(db, places) {
+  const found = await findPlaces(
+    db,
+    places.map(place => place.id),
+  );
+  return [...new Set(found.map(place => place.ownershipStatus))];
+}
+
+eachDatabase('evidence that spans places', ({ openTestDatabase }) => {
+  test('ten namesakes with one website are a chain, and nine no longer', async t => {
+    const { db } = await openTestDatabase(t);
+    const places = await seedPlaces(
+      db,
+      shops(10, index => ({
+        name: 'Zorble Coffee',
+        website: `https://zorble.com/${index}`,
+      })),
+    );
+    await revise(db, refreshOwnership);
+    assert.deepEqual(await statusesOf(db, places), ['chain']);
+
+    await revise(db, async revision => {
+      const [closed] = await revision.entries();
+      await revision.save([{ ...closed, removed: true }]);
+      await refreshOwnership(revision);
+    });
+    assert.deepEqual(await statusesOf(db, places), ['independent_unverified']);
+  });
+
+  test('a shared host, name or website alone makes no chain', async t => {
+    const { db } = await openTestDatabase(t);
+    const places = await seedPlaces(db, [
+      ...shops(12, index => ({ website: `https://facebook.com/shop${index}` })),
+      ...shops(12, index => ({
+        name: 'Lucky Nails',
+        website: `https://facebook.com/lucky${index}`,
+      })),
+      ...shops(12, index => ({
+        name: 'Golden Dragon',
+        website: `https://dragon${index}.com`,
+      })),
+      ...shops(12, () => ({ website: 'https://aldermall.com' })),
+    ]);
+    await revise(db, refreshOwnership);
+    assert.deepEqual(await statusesOf(db, places), ['independent_unverified']);
+  });
+
+  test('updated facts reach places already imported, and touch no others', async t => {
+    const { db } = await openTestDatabase(t);
+    const [bond, other] = await seedPlaces(db, [
+      makeFacts({ name: 'Bond Vet', categoryId: 'vet' }),
+      makeFacts(),
+    ]);
+    await revise(db, refreshOwnership);
+
+    // What an earlier release, which knew another owner, would have left.
+    await db
+      .updateTable('ownership_facts')
+      .set({ fingerprint: 'earlier' })
+      .execute();
+    await db
+      .updateTable('places')
+      .set({
+        record: JSON.stringify({ ...bond, ownerName: 'Earlier Capital' }),
+      })
+      .where('name_key', '=', 'bond vet')
+      .execute();
+    assert.equal((await findPlace(db, bond.id)).ownerName, 'Earlier Capital');
+
+    await applyUpdatedFacts(db);
+    assert.equal((await findPlace(db, bond.id)).ownerName, 'Warburg Pincus');
+    assert.deepEqual(await findPlace(db, other.id), other);
+  });
+});
