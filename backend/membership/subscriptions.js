@@ -34,7 +34,7 @@ async function askStore(context, storeName, ask, whenDown) {
     return await ask(store);
   } catch (error) {
     if (!(error instanceof StoreOutage)) throw error;
-    console.warn(`Could not ask ${STORES[storeName].label}: ${error.message}`);
+    context.log(`Could not ask ${STORES[storeName].label}: ${error.message}`);
     return whenDown();
   }
 }

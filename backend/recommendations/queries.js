@@ -50,7 +50,11 @@ export async function upsertPick(trx, pick, now) {
 }
 
 export const deletePick = (trx, id) =>
-  trx.deleteFrom('picks').where('id', '=', id).execute();
+  trx
+    .deleteFrom('picks')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirst();
 
 /** When each ready category was marked so, by category id. */
 export async function readyTimes(db) {

@@ -22,7 +22,6 @@ const pickSchema = z.object({
     .refine(note => !note.includes('\0'), 'The note must be plain text.'),
   releasedToAllAt: z.iso.date().nullable().default(null),
 });
-const pickPathSchema = z.object({ id: z.uuid() });
 const readinessSchema = z.object({ recommendationsReady: z.boolean() });
 const candidateQuerySchema = z.object({
   name: z
@@ -35,6 +34,12 @@ const candidateQuerySchema = z.object({
     .regex(/^\d{5}$/, 'A ZIP code has 5 digits.')
     .optional(),
 });
+
+const noSuch = thing =>
+  new UserError(`There is no such ${thing}.`, {
+    status: 404,
+    code: 'not_found',
+  });
 
 export function recommendationsRoutes(context) {
   const { db, now } = context;
@@ -81,20 +86,17 @@ export function recommendationsRoutes(context) {
     '/admin/recommendations/:id',
     reviewersOnly,
     async (req, res) => {
-      const { id } = parseInput(pickPathSchema, req.params);
-      await writeTransaction(db, trx => deletePick(trx, id));
+      const { data: id } = z.uuid().safeParse(req.params.id);
+      const wasThere =
+        id && (await writeTransaction(db, trx => deletePick(trx, id)));
+      if (!wasThere) throw noSuch('pick');
       res.status(204).end();
     },
   );
 
   router.post('/admin/categories/:id', reviewersOnly, async (req, res) => {
     const { id } = req.params;
-    if (!categoryById(id)) {
-      throw new UserError('There is no such category.', {
-        status: 404,
-        code: 'not_found',
-      });
-    }
+    if (!categoryById(id)) throw noSuch('category');
     const { recommendationsReady } = parseInput(readinessSchema, req.body);
     await writeTransaction(db, trx =>
       setCategoryReady(trx, id, recommendationsReady, now()),

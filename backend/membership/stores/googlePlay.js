@@ -1,11 +1,10 @@
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
-import { addYears } from 'date-fns/addYears';
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { min } from 'date-fns/min';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { tierOfProduct } from '../../../domain/membership.js';
+import { anniversariesAround } from './anniversaries.js';
 import { callStore, readReply, requireSuccess } from './request.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -57,10 +56,10 @@ const runningItem = ({ lineItems }) =>
  * Play moves the expiry on during its own grace period, but ours counts from
  * the missed renewal: the last anniversary of the period end that we hold.
  */
-function missedRenewal(expiry, { now, known }) {
+function missedRenewal(token, expiry, { now, known }) {
   const latest = min([expiry, now]);
-  if (!known || known.periodEnd > latest) return latest;
-  return addYears(known.periodEnd, differenceInYears(latest, known.periodEnd));
+  if (known?.purchaseId !== token || known.periodEnd > latest) return latest;
+  return anniversariesAround(known.periodEnd, latest).last;
 }
 
 export function googlePlay(settings, clock) {
@@ -136,7 +135,7 @@ export function googlePlay(settings, clock) {
         nextTierUsd: tierOfProduct(item.deferredItemReplacement?.productId),
         periodEnd:
           status === 'past_due'
-            ? missedRenewal(item.expiryTime, history)
+            ? missedRenewal(token, item.expiryTime, history)
             : item.expiryTime,
         customerId:
           purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,

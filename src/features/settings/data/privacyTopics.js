@@ -8,17 +8,22 @@ export const PRIVACY_TOPICS = [
   {
     icon: 'location-arrow',
     title: 'Your location stays on this device',
-    text: 'It is used to center the map and rank by distance. Your last location, saved places and recently viewed areas are kept on this device only.',
+    text: 'It is used to center the map and rank by distance. Your last location, your saved and recently opened places, and copies of the areas you viewed are kept on this device only.',
   },
   {
     icon: 'map-o',
-    title: 'The area you view is seen',
-    text: 'To load places, the app asks our server for fixed grid squares, the smallest about 2 by 3 miles. So our server sees your IP address, which area you view, which is often where you are, and which top list you open. In the phone app Mapbox draws the map, and sees your IP address and the area in view, down to the block when you zoom in.',
+    title: 'Our server sees the area you view',
+    text: 'To load places, the app asks our server for fixed grid squares, the smallest about 2 by 3 miles. So it sees your IP address, the area you view (often where you are), the squares that hold your saved places, and the category you browse. While you are signed in, these requests carry your sign-in. We keep no record of them.',
+  },
+  {
+    icon: 'globe',
+    title: 'Mapbox sees the area too',
+    text: 'In the phone app Mapbox draws the map, so it sees your IP address and the area in view, down to the block when you zoom in. Its location telemetry is turned off. The browser version does not use Mapbox.',
   },
   {
     icon: 'search',
     title: 'What you search for is sent',
-    text: 'Shops are matched on this device, but the text you type also goes to our server, with a grid square, to look up addresses. We store neither searches nor viewed areas.',
+    text: 'Shops are matched on this device, but the text you type also goes to our server, with a grid square, to look up addresses. We do not store it.',
   },
   {
     icon: 'user',
@@ -28,6 +33,6 @@ export const PRIVACY_TOPICS = [
   {
     icon: 'flag',
     title: 'If you send a report',
-    text: 'Reviewers see it with your e-mail address, and any pin that you placed. Once approved, its evidence link may appear on the place’s card. Deleting your account keeps your reports, with no link to you.',
+    text: 'Reviewers see it with your e-mail address, and any pin that you placed. Once approved, your correction and evidence link may appear on the map, without your address. Deleting your account keeps your reports, with no link to you.',
   },
 ];

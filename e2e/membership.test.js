@@ -1,0 +1,229 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { makeReviewer, signUp } from '../__tests__/support/accounts.js';
+import { startTestServer } from '../__tests__/support/index.js';
+import { START, startMembers } from '../__tests__/support/members.js';
+import { SAMPLE } from '../backend/sample/index.js';
+import { formatMiles, milesBetween } from '../domain/distance.js';
+import { expectAccessible, needsBrowser, openApp } from './support/index.js';
+import { signInToReview } from './support/review.js';
+
+const SAMPLE_TOWN = { sample: true, standIns: true };
+const AT_HOME = { location: SAMPLE.centre, timezoneId: 'America/Chicago' };
+
+const button = (page, name) => page.getByRole('button', { name });
+const press = (page, name) => button(page, name).click();
+const choose = (page, name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const sees = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+async function enterCredentials(page, { email, password }) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByLabel('Password', { exact: true }).press('Enter');
+}
+
+async function openSignedIn(t, server, account, options) {
+  const page = await openApp(t, server, { ...AT_HOME, ...options });
+  await openTab(page, 'More');
+  await press(page, /^Sign in/);
+  await enterCredentials(page, account);
+  await button(page, /^Your account/).waitFor();
+  return page;
+}
+
+const read = async (server, path, account) =>
+  (await server.request('GET', path, account)).body;
+
+describe('membership in the browser', { skip: needsBrowser }, () => {
+  it('acceptance 9: paying $10 activates it and unlocks picks', async t => {
+    const today = new Date();
+    const server = await startTestServer(t, {
+      ...SAMPLE_TOWN,
+      now: () => today,
+    });
+    const account = await signUp(server);
+    const page = await openSignedIn(t, server, account);
+    await openTab(page, 'Picks');
+    await button(page, /^Members see/).waitFor();
+    const lockedText = await page.locator('body').innerText();
+    await expectAccessible(page);
+
+    await press(page, /^Members see/);
+    await choose(page, '$10');
+    await press(page, 'Pay $10 a year');
+    await sees(page, 'Status: Active');
+    const nextYear = new Date(today);
+    nextYear.setFullYear(today.getFullYear() + 1);
+    const { membership } = await read(server, '/me', account);
+    const renewal = new Date(membership.currentPeriodEnd);
+    assert.ok(Math.abs(renewal - nextYear) <= 86_400_000);
+    const renewalDay = renewal.toLocaleDateString('en-US', {
+      dateStyle: 'long',
+      timeZone: AT_HOME.timezoneId,
+    });
+    await sees(page, `Renews on ${renewalDay}.`);
+    await expectAccessible(page);
+
+    await choose(page, '$15');
+    await press(page, 'Change to $15 at renewal');
+    await sees(page, `Renews on ${renewalDay} at $15 a year.`);
+
+    await button(page, /unlocked/)
+      .first()
+      .click();
+    const { recommendations } = await read(server, '/recommendations', account);
+    const [nearest, next] = recommendations
+      .filter(pick => pick.categoryId === 'vet')
+      .map(pick => ({
+        ...pick,
+        miles: milesBetween(SAMPLE.centre, pick.place),
+      }))
+      .sort((a, b) => a.miles - b.miles);
+    assert.ok(!lockedText.includes(nearest.note));
+    await page.setViewportSize({ width: 390, height: 1600 });
+    const [upper, lower] = [nearest, next].map(pick => button(page, pick.note));
+    assert.ok((await upper.boundingBox()).y < (await lower.boundingBox()).y);
+    assert.ok((await upper.innerText()).includes(formatMiles(nearest.miles)));
+    assert.equal(await button(page, /^Members see/).count(), 0);
+
+    await upper.click();
+    await page.getByRole('dialog', { name: nearest.place.name }).waitFor();
+  });
+
+  it('acceptance 10: a declined card changes nothing', async t => {
+    const server = await startTestServer(t, SAMPLE_TOWN);
+    const account = await signUp(server);
+    const page = await openSignedIn(t, server, account, {
+      colorScheme: 'dark',
+      width: 320,
+    });
+    await press(page, /^Membership/);
+    await choose(page, 'Declines');
+    await press(page, 'Pay $5 a year');
+    await page.getByRole('alert').getByText('Payment declined').waitFor();
+    await sees(page, 'Status: None');
+    assert.equal(
+      (await read(server, '/me', account)).membership.status,
+      'none',
+    );
+    await expectAccessible(page);
+
+    await press(page, 'Restore purchase');
+    await sees(page, 'There is no purchase to restore.');
+
+    await page.context().setOffline(true);
+    await sees(page, 'Payment needs a connection.');
+    assert.ok(await button(page, 'Pay $5 a year').isDisabled());
+  });
+
+  it('restores a purchase that the server never heard of', async t => {
+    const server = await startTestServer(t, SAMPLE_TOWN);
+    const page = await openSignedIn(t, server, await signUp(server));
+    await page.route(
+      '**/membership/confirm',
+      route => route.fulfill({ status: 502 }),
+      { times: 1 },
+    );
+    await press(page, /^Membership/);
+    await press(page, 'Pay $5 a year');
+    await sees(page, 'Membership not confirmed');
+    await sees(page, 'Status: None');
+    await press(page, 'Restore purchase');
+    await sees(page, 'Status: Active');
+  });
+
+  it('deletes an account, warning that Apple goes on billing', async t => {
+    const { server, stores, account, ask, confirm } = await startMembers(
+      t,
+      startTestServer,
+    );
+    stores.apple.set('1', { tier: 15, expires: '2031-03-10T12:00:00Z' });
+    await confirm('app_store', '1');
+    await ask('POST', '/reports', {
+      issueType: 'missing_place',
+      text: 'A bakery opened here.',
+      proposedLat: SAMPLE.centre.lat,
+      proposedLon: SAMPLE.centre.lon,
+    });
+    const page = await openSignedIn(t, server, account);
+    await press(page, /^Settings/);
+    await press(page, /^Manage membership/);
+    await sees(page, 'Purchases are unavailable');
+    assert.ok(await button(page, 'Restore purchase').isDisabled());
+    await press(page, 'Back');
+
+    await press(page, /^Delete account/);
+    await sees(page, 'Only you can stop App Store billing.');
+    await expectAccessible(page);
+    assert.equal((await ask('GET', '/me')).status, 200);
+    await press(page, 'Delete for good');
+    await sees(page, 'the store will keep billing you');
+
+    assert.equal((await ask('GET', '/me')).status, 401);
+    const reports = server.db
+      .selectFrom('reports')
+      .select(['user_id', 'created_at']);
+    assert.deepEqual(await reports.execute(), [
+      { user_id: null, created_at: START },
+    ]);
+  });
+
+  it('signs out, keeps the theme, and explains privacy and credits', async t => {
+    const server = await startTestServer(t, SAMPLE_TOWN);
+    const page = await openSignedIn(t, server, await signUp(server));
+    await expectAccessible(page);
+    await press(page, /^Settings/);
+    await choose(page, 'Dark');
+    await press(page, /^Sign out/);
+    await button(page, /^Sign in/).waitFor();
+
+    await page.reload();
+    await openTab(page, 'More');
+    await button(page, /^Sign in/).waitFor();
+    await press(page, /^Settings/);
+    assert.ok(await page.getByRole('radio', { name: 'Dark' }).isChecked());
+    for (const [row, text] of [
+      [/^Privacy/, 'we do not sell account data'],
+      [/^Data credits/, 'Agu Valeriani'],
+    ]) {
+      await press(page, row);
+      await sees(page, text);
+      await expectAccessible(page);
+      await press(page, 'Back');
+    }
+  });
+
+  it('lets a reviewer add a pick and mark its category ready', async t => {
+    const server = await startTestServer(t, SAMPLE_TOWN);
+    const reviewer = await makeReviewer(server);
+    const { places } = await read(
+      server,
+      '/places/nearest?bbox=-98.60,39.80,-98.56,39.84&category=dentist',
+    );
+    const note = 'Gentle, and <b>never</b> late.';
+    const publicNotes = async () =>
+      (await read(server, '/recommendations')).recommendations.map(
+        pick => pick.note,
+      );
+
+    const page = await openApp(t, { url: `${server.url}/admin` });
+    await signInToReview(page, reviewer);
+    await press(page, 'Picks');
+    await page.getByLabel('Name starts with').fill(places[0].name);
+    await press(page, 'Find place');
+    await button(page, places[0].name).first().click();
+    await page.getByLabel('Note').fill(note);
+    await page.getByLabel('Public from').fill('2020-01-01');
+    await press(page, 'Save pick');
+    await sees(page, note);
+    assert.ok(!(await publicNotes()).includes(note));
+    await expectAccessible(page);
+
+    await press(page, 'Mark Dentists ready');
+    await button(page, 'Mark Dentists not ready').waitFor();
+    assert.ok((await publicNotes()).includes(note));
+  });
+});
