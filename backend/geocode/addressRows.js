@@ -1,5 +1,5 @@
 import { splitHouseNumber } from '../../domain/search/streets.js';
-import { keyWords, termOf } from './terms.js';
+import { bandOf, keyWords, termOf } from './terms.js';
 
 function groupBy(items, keyOf) {
   const groups = new Map();
@@ -12,23 +12,41 @@ function groupBy(items, keyOf) {
   return groups;
 }
 
-function commonestCity(addresses) {
-  const groups = [...groupBy(addresses, address => address.city)];
-  return groups.sort((a, b) => b[1].length - a[1].length)[0]?.[0] ?? null;
+function addressOf({ street: line, city, state, zip, lat, lon }) {
+  const { house, street } = splitHouseNumber(line ?? '');
+  return { house, street, city, state, zip: zip?.slice(0, 5), lat, lon };
 }
 
-/** A real address near the middle, since an average can lie off the street. */
+/** The city that most of the addresses name, by Boyer and Moore's vote. */
+function usualCityOf(addresses) {
+  let leader = null;
+  let lead = 0;
+  for (const { city } of addresses) {
+    if (!city) continue;
+    if (lead === 0) leader = city;
+    lead += city === leader ? 1 : -1;
+  }
+  return leader;
+}
+
+/** The real address nearest the average, which can itself lie off the street. */
 function middleOf(addresses) {
-  const ordered = addresses.toSorted((a, b) => a.lat + a.lon - b.lat - b.lon);
-  return ordered[ordered.length >> 1];
-}
-
-function housesOf(addresses) {
-  const houses = [...groupBy(addresses, address => address.house)];
-  return JSON.stringify(
-    houses.map(([house, [{ lat, lon }]]) => [house, lat, lon]),
+  const average = axis =>
+    addresses.reduce((sum, address) => sum + address[axis], 0) /
+    addresses.length;
+  const [lat, lon] = [average('lat'), average('lon')];
+  const gap = point => Math.abs(point.lat - lat) + Math.abs(point.lon - lon);
+  return addresses.reduce((best, next) =>
+    gap(next) < gap(best) ? next : best,
   );
 }
+
+const housesOf = addresses =>
+  JSON.stringify(
+    addresses
+      .filter(address => address.house)
+      .map(({ house, lat, lon }) => [house, lat, lon]),
+  );
 
 /** Turns cells into rows: one for each street, city and ZIP code in a cell. */
 export function addressRows(cells, generation) {
@@ -43,6 +61,7 @@ export function addressRows(cells, generation) {
       const { lat, lon, state } = middleOf(members);
       return {
         cell: key,
+        band: bandOf(lon),
         kind,
         term: termOf([name, city, state].filter(Boolean).map(termFor)),
         name,
@@ -55,19 +74,12 @@ export function addressRows(cells, generation) {
         born: generation,
       };
     };
-    const addresses = places.map(({ street, city, state, zip, lat, lon }) => ({
-      ...(street && splitHouseNumber(street)),
-      city,
-      state,
-      zip: zip?.slice(0, 5),
-      lat,
-      lon,
-    }));
+    const addresses = places.map(addressOf);
 
     const rows = [];
     for (const [street, onStreet] of groupBy(addresses, a => a.street)) {
       // Many places name no city; they join their neighbours on the street.
-      const usualCity = commonestCity(onStreet);
+      const usualCity = usualCityOf(onStreet);
       const byCity = groupBy(onStreet, a => a.city ?? usualCity ?? street);
       for (const [city, members] of byCity) {
         rows.push(row('street', street, usualCity && city, members));
@@ -77,7 +89,7 @@ export function addressRows(cells, generation) {
       rows.push(row('city', city, null, members));
     }
     for (const [zip, members] of groupBy(addresses, a => a.zip)) {
-      rows.push(row('zip', zip, commonestCity(members), members));
+      rows.push(row('zip', zip, usualCityOf(members), members));
     }
     return rows;
   });

@@ -29,24 +29,27 @@ async function lookUp(db, text, near) {
   const keys = keyWords(street);
   if (query.words.length === 0 || keys.length === 0) return [];
 
-  const kinds = house ? ['street'] : ['street', 'city', 'zip'];
+  const area = /^\d/.test(street) ? 'zip' : 'city';
+  const kinds = house ? ['street'] : ['street', area];
   const cellKeys = near && cellKeysAround(near);
-  const search = async prefixes => {
+  async function search(nearbyPrefix, prefixes) {
     const found = await Promise.all([
-      ...(near ? [findInCells(db, cellKeys, near, prefixes[0])] : []),
+      near ? findInCells(db, cellKeys, near, nearbyPrefix) : [],
       ...[...new Set(prefixes)].flatMap(prefix =>
         kinds.map(kind => findAnywhere(db, kind, prefix)),
       ),
     ]);
     return rankAddresses(found.flat(), query);
-  };
+  }
 
-  // The whole phrase finds one town's Main Street among thousands; the first
-  // word finds the rest. Failing both, its first letters may find a typo.
-  const addresses = await search([termOf(keys.slice(0, 1)), termOf(keys)]);
-  return addresses.length > 0
-    ? addresses
-    : search([keys[0].slice(0, TYPO_STEM_LENGTH), keys[0].slice(0, 3)]);
+  // The whole phrase finds one town's Main Street among thousands, and the
+  // whole first word finds Oak Street among the Oaklands and Oakwoods.
+  const first = termOf([keys[0]]);
+  const addresses = await search(first, [termOf(keys), termOf([first, ''])]);
+  if (addresses.length > 0) return addresses;
+
+  const stem = first.slice(0, TYPO_STEM_LENGTH);
+  return search(stem, [stem, first.slice(0, TYPO_STEM_LENGTH + 1)]);
 }
 
 /** Streets, house numbers, cities and ZIP codes, those `near` a point first. */

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { insertRows, isOneOf, retire, visibleAt } from '../db/index.js';
 import { addressRows } from './addressRows.js';
-import { lastTermStartingWith } from './terms.js';
+import { ALL_BANDS, lastTermStartingWith } from './terms.js';
 
 const COLUMNS = {
   cell: 'integer',
+  band: 'integer',
   kind: 'text',
   term: 'text',
   name: 'text',
@@ -42,8 +43,9 @@ const startingWith = (db, prefix) =>
 
 export const findAnywhere = (db, kind, prefix) =>
   startingWith(db, prefix)
+    .where(isOneOf(db, 'band', ALL_BANDS))
     .where('kind', '=', kind)
-    .orderBy('term')
+    .orderBy('band')
     .limit(ROW_LIMITS[kind])
     .execute();
 

@@ -16,3 +16,12 @@ export const termOf = words => words.join(SEPARATOR).slice(0, MAX_TERM_LENGTH);
 
 export const lastTermStartingWith = prefix =>
   prefix.padEnd(MAX_TERM_LENGTH + 1, 'z');
+
+// The country-wide index is cut into bands of longitude. An import works from
+// west to east, so each of its transactions rewrites a few pages of one band
+// and not a page for every row.
+const BAND_DEGREES = 2;
+
+export const bandOf = lon => Math.floor((lon + 180) / BAND_DEGREES);
+
+export const ALL_BANDS = [...Array(bandOf(180) + 1).keys()];

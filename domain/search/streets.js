@@ -78,8 +78,8 @@ const HOUSE_AND_STREET = /^(\d+[a-z]?(?:[-–;/]\d*[a-z]?)*(?: 1\/2)?),? +(.+)$/
 
 /** "350 5th Avenue" has a house number; "5th Avenue" and "34 St" have none. */
 export function splitHouseNumber(address) {
-  const [, house, street] = HOUSE_AND_STREET.exec(address) ?? [];
-  return house && !isStreetType(street.toLowerCase())
-    ? { house, street }
+  const parts = HOUSE_AND_STREET.exec(address);
+  return parts && !isStreetType(parts[2].toLowerCase())
+    ? { house: parts[1], street: parts[2] }
     : { house: null, street: address };
 }

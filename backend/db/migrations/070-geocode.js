@@ -4,6 +4,7 @@ export async function up(db) {
   const table = db.schema
     .createTable('addresses')
     .addColumn('cell', 'integer', column => column.notNull())
+    .addColumn('band', 'integer', column => column.notNull())
     .addColumn('kind', 'text', column => column.notNull())
     .addColumn('term', 'text', column => column.notNull())
     .addColumn('name', 'text', column => column.notNull())
@@ -23,6 +24,6 @@ export async function up(db) {
   await db.schema
     .createIndex('addresses_by_term')
     .on('addresses')
-    .columns(['kind', 'term'])
+    .columns(['band', 'kind', 'term'])
     .execute();
 }

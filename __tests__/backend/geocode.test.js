@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { writeTransaction } from '../../backend/db/index.js';
+import { reviewPlace } from '../../backend/places/index.js';
+import { cellAt, cellId } from '../../domain/cells.js';
+import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
+
+const SEATTLE = { lat: 47.67, lon: -122.31 };
+const AUSTIN = { lat: 30.27, lon: -97.74 };
+
+const ADDRESSES = [
+  ['10 West Alder Avenue', 'Seattle', 'WA', '98115', 47.671, -122.311],
+  ['24 W Alder Ave', null, 'WA', null, 47.672, -122.312],
+  ['900 West Alder Avenue', 'Seattle', 'WA', '98115', 47.671, -122.35],
+  ['5 Main Street', 'Seattle', 'WA', '98104', 47.6, -122.33],
+  ['7 Main Street', 'Austin', 'TX', '78701-1234', 30.271, -97.741],
+  ['12 K Street', 'Austin', 'TX', '78701', 30.272, -97.742],
+  ['3 Kent Street', 'Austin', 'TX', '78701', 30.273, -97.743],
+  ['350 5th Avenue', 'Austin', 'TX', '78701', 30.274, -97.744],
+  ['8 West Street', 'Austin', 'TX', '78701', 30.275, -97.745],
+  ['Cañon Road', 'Austin', 'TX', null, 30.276, -97.746],
+  [null, null, 'TX', null, 30.277, -97.747],
+];
+
+const factsOf = rows =>
+  rows.map(([street, city, state, zip, lat, lon], serial) =>
+    makeFacts({ osmId: `node/${serial}`, street, city, state, zip, lat, lon }),
+  );
+
+eachDatabase('GET /geocode', ({ startTestServer }) => {
+  async function startGeocoder(t, rows = ADDRESSES) {
+    const server = await startTestServer(t);
+    const places = await seedPlaces(server.db, factsOf(rows));
+    async function find(q, near) {
+      const query = new URLSearchParams({ q });
+      if (near) query.set('bbox', cellId(cellAt(near)));
+      const { status, body } = await server.request('GET', `/geocode?${query}`);
+      assert.equal(status, 200);
+      return body.addresses;
+    }
+    const labels = async (q, near) =>
+      (await find(q, near)).map(address => address.label);
+    return { server, places, find, labels };
+  }
+
+  test('finds streets, cities and ZIP codes, each once', async t => {
+    const { labels } = await startGeocoder(t);
+    const alder = 'West Alder Avenue, Seattle, WA';
+    for (const [q, label] of [
+      ['alder', alder],
+      ['w alder ave', alder],
+      ['West Ald', alder],
+      ['aldr avenue', alder],
+      ['k st', 'K Street, Austin, TX'],
+      ['fifth ave', '5th Avenue, Austin, TX'],
+      ['west street austin', 'West Street, Austin, TX'],
+      ['canon rd', 'Cañon Road, Austin, TX'],
+      ['main st, austin', 'Main Street, Austin, TX'],
+      ['seattle', 'Seattle, WA'],
+      ['Austin, Texas', 'Austin, TX'],
+      ['78701', 'Austin, TX 78701'],
+    ]) {
+      assert.deepEqual(await labels(q), [label], q);
+    }
+    for (const q of ['', 'a', 'oak street', '%', 'coffee']) {
+      assert.deepEqual(await labels(q), [], q);
+    }
+  });
+
+  test('places a known house number, and otherwise its street', async t => {
+    const { find, labels } = await startGeocoder(t);
+    assert.deepEqual(await find('900 w alder ave', SEATTLE), [
+      {
+        label: '900 West Alder Avenue, Seattle, WA',
+        lat: 47.671,
+        lon: -122.35,
+      },
+    ]);
+    assert.deepEqual(await labels('351 5th ave'), ['5th Avenue, Austin, TX']);
+  });
+
+  test('prefers what is near the cell, or the ZIP code typed', async t => {
+    const { labels } = await startGeocoder(t);
+    const both = ['Main Street, Seattle, WA', 'Main Street, Austin, TX'];
+    assert.deepEqual(await labels('main', SEATTLE), both);
+    assert.deepEqual(await labels('main', AUSTIN), both.toReversed());
+    assert.deepEqual(await labels('main st 78701', SEATTLE), both.toReversed());
+  });
+
+  test('finds one Main Street among hundreds', async t => {
+    const towns = Array.from({ length: 300 }, (_, n) => [
+      '1 Main Street',
+      `Abbot${n}`,
+      'KS',
+      null,
+      38,
+      -101 + n / 100,
+    ]);
+    const { labels } = await startGeocoder(t, [...towns, ...ADDRESSES]);
+    const main = 'Main Street, Seattle, WA';
+    assert.equal((await labels('main st', SEATTLE))[0], main);
+    assert.deepEqual(await labels('main st seattle', AUSTIN), [main]);
+  });
+
+  test('follows a reviewer’s edit', async t => {
+    const { server, places, labels } = await startGeocoder(t);
+    const { id } = places.find(place => place.street === '3 Kent Street');
+    await writeTransaction(server.db, trx =>
+      reviewPlace(trx, id, { fields: { street: '3 Quince Lane' } }),
+    );
+    assert.deepEqual(await labels('kent'), []);
+    assert.deepEqual(await labels('quince'), ['Quince Lane, Austin, TX']);
+    assert.deepEqual(await labels('k st'), ['K Street, Austin, TX']);
+  });
+
+  test('answers any text, and refuses what is not a query', async t => {
+    const { server, find } = await startGeocoder(t);
+    const text = fc.string({ unit: 'grapheme', maxLength: 20 });
+    await fc.assert(
+      fc.asyncProperty(text, async q => {
+        assert.ok((await find(q, AUSTIN)).length <= 5);
+      }),
+      { seed: 5, numRuns: 40, examples: [['a\0b'], ['1 \0 78701']] },
+    );
+    assert.equal((await find('k st', { lat: 89.99, lon: 0 })).length, 1);
+    for (const query of [
+      '',
+      'q=a&q=b',
+      `q=${'a'.repeat(101)}`,
+      'q=main&bbox=-97.741,30.27,-97.7,30.3',
+    ]) {
+      const { status } = await server.request('GET', `/geocode?${query}`);
+      assert.equal(status, 400, query);
+    }
+  });
+});
