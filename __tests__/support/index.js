@@ -1,0 +1,13 @@
+export {
+  eachDatabase,
+  openTestDatabase,
+  startTestServer,
+} from './databases.js';
+export {
+  extractPath,
+  needsExtracts,
+  needsPostgres,
+  skipUnless,
+} from './needs.js';
+export { makeFacts, seedPlaces } from './places.js';
+export { temporaryFolder } from './teardown.js';

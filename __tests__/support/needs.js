@@ -1,0 +1,22 @@
+import path from 'node:path';
+
+const { CI, OSM_EXTRACTS, TEST_DATABASE_URL } = process.env;
+
+/** A test's `skip` option. In CI nothing may be skipped, so there it throws. */
+export function skipUnless(available, howToGet) {
+  if (available) return false;
+  if (CI) throw new Error(howToGet);
+  return howToGet;
+}
+
+export const needsExtracts = skipUnless(
+  OSM_EXTRACTS,
+  'Set OSM_EXTRACTS to a folder of OpenStreetMap extracts to run this.',
+);
+
+export const needsPostgres = skipUnless(
+  TEST_DATABASE_URL,
+  'Start PostgreSQL and set TEST_DATABASE_URL=postgres://user@127.0.0.1/postgres to run this.',
+);
+
+export const extractPath = name => path.resolve(OSM_EXTRACTS ?? '', name);

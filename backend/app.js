@@ -1,0 +1,68 @@
+import express from 'express';
+import { authRoutes } from './auth/index.js';
+import { basemapRoutes } from './basemap/index.js';
+import { geocodeRoutes } from './geocode/index.js';
+import {
+  allowOrigins,
+  answerFailure,
+  limitRequests,
+  logRequests,
+  MAX_BODY_KB,
+  noStoreByDefault,
+  refuseUnknownRoute,
+  securityHeaders,
+  serveWebApp,
+} from './http/index.js';
+import { membershipRoutes } from './membership/index.js';
+import { hasPlaces, placesRoutes } from './places/index.js';
+import { recommendationsRoutes } from './recommendations/index.js';
+import { reportsRoutes } from './reports/index.js';
+import { reviewRoutes } from './review/index.js';
+
+// A pan asks for dozens of cells, and many phones can share one address.
+const PRODUCTION_REQUESTS_PER_MINUTE = 6000;
+
+// The busiest routes come first, since Express tries them in order.
+const FEATURES = [
+  placesRoutes,
+  basemapRoutes,
+  geocodeRoutes,
+  authRoutes,
+  reportsRoutes,
+  reviewRoutes,
+  membershipRoutes,
+  recommendationsRoutes,
+];
+
+/** `context` is `{ db, settings, env, now, standIns, log }`. */
+export function createApp(context) {
+  const { db, settings, standIns, log } = context;
+  const perMinute =
+    settings.rateLimitPerMinute ??
+    (standIns ? 0 : PRODUCTION_REQUESTS_PER_MINUTE);
+
+  const app = express()
+    .set('etag', false)
+    .set('trust proxy', settings.trustProxyHops);
+  if (settings.logRequests) app.use(logRequests(log));
+  app.use(securityHeaders(), noStoreByDefault);
+  if (settings.corsOrigins.length) app.use(allowOrigins(settings.corsOrigins));
+  if (perMinute) app.use(limitRequests(perMinute));
+  app.use(express.json({ limit: `${MAX_BODY_KB}kb` }));
+
+  app.get('/health', async (req, res) => {
+    res.json({
+      status: 'ok',
+      sample: settings.sample,
+      standIns,
+      hasPlaces: await hasPlaces(db),
+    });
+  });
+  for (const routes of FEATURES) app.use(routes(context));
+
+  return app.use(
+    serveWebApp(settings.webDir),
+    refuseUnknownRoute,
+    answerFailure(log),
+  );
+}

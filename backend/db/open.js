@@ -1,0 +1,59 @@
+import { readdir } from 'node:fs/promises';
+import { Migrator } from 'kysely';
+import { UserError } from '../errors.js';
+import { connectPostgres } from './postgres.js';
+import { connectSqlite } from './sqlite.js';
+import { indexRetiredRows } from './versions.js';
+
+const MIGRATIONS = new URL('./migrations/', import.meta.url);
+
+async function getMigrations() {
+  const migrations = {};
+  for (const file of await readdir(MIGRATIONS)) {
+    if (!file.endsWith('.js')) continue;
+    const { up } = await import(new URL(file, MIGRATIONS));
+    migrations[file.replace(/\.js$/, '')] = {
+      async up(db) {
+        await up(db);
+        await indexRetiredRows(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+async function migrate(db) {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations },
+    allowUnorderedMigrations: true,
+  }).migrateToLatest();
+  if (error) throw error;
+}
+
+export async function openDatabase({ databaseUrl, databaseFile }) {
+  const db = databaseUrl
+    ? connectPostgres(databaseUrl)
+    : connectSqlite(databaseFile);
+  try {
+    await migrate(db);
+    return db;
+  } catch (cause) {
+    await db.destroy();
+    // The address is not echoed, since it may hold a password.
+    const name = databaseUrl ? 'the database at DATABASE_URL' : databaseFile;
+    throw new UserError(`Cannot open ${name}: ${cause.message || cause.code}`, {
+      cause,
+    });
+  }
+}
+
+/** Runs `action({ db, settings })`, and closes the database after it. */
+export async function usingDatabase(settings, action) {
+  const db = await openDatabase(settings);
+  try {
+    return await action({ db, settings });
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,80 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+const WRITE_LOCK = 7_150_001;
+const LONG_LOCK = 7_150_002;
+
+// Counts, sums and OSM ids all fit a double, and SQLite gives them as numbers.
+const { INT8, NUMERIC } = pg.types.builtins;
+const types = {
+  getTypeParser: (type, format) =>
+    type === INT8 || type === NUMERIC
+      ? Number
+      : pg.types.getTypeParser(type, format),
+};
+
+// A lost connection also fails its query, which is where it gets reported.
+const ignore = () => {};
+
+/** What differs from SQLite. `sqlite.js` has the same members. */
+const engineFor = connection => ({
+  bytesType: 'bytea',
+  rowAddress: 'ctid',
+
+  async lockForWriting(trx) {
+    await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(trx);
+  },
+
+  // A session lock: the server drops it when its connection ends.
+  async tryLongLock() {
+    const client = new pg.Client(connection).on('error', ignore);
+    await client.connect();
+    const { rows } = await client.query(
+      'select pg_try_advisory_lock($1) as taken',
+      [LONG_LOCK],
+    );
+    if (!rows[0].taken) {
+      await client.end();
+      return null;
+    }
+    return {
+      assertHeld: () => client.query('select 1'),
+      release: () => client.end(),
+    };
+  },
+
+  isOneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+
+  async insertRows(trx, table, columns, rows) {
+    const names = Object.keys(columns).map(name => sql.ref(name));
+    const arrays = Object.values(columns).map((type, index) => {
+      const values = rows.map(row => row[index]);
+      return sql`${values}::${sql.raw(type)}[]`;
+    });
+    await sql`
+      insert into ${sql.table(table)} (${sql.join(names)})
+      select * from unnest(${sql.join(arrays)})
+    `.execute(trx);
+  },
+
+  async refreshStatistics(db, table) {
+    await sql`analyze ${sql.table(table)}`.execute(db);
+  },
+});
+
+export function connectPostgres(connectionString) {
+  const connection = {
+    connectionString,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+  };
+  const pool = new pg.Pool(connection)
+    .on('error', ignore)
+    .on('connect', client => client.on('error', ignore));
+  const dialect = new PostgresDialect({ pool });
+  const adapter = dialect.createAdapter();
+  adapter.engine = engineFor(connection);
+  dialect.createAdapter = () => adapter;
+  return new Kysely({ dialect });
+}

@@ -1,0 +1,56 @@
+import cors from 'cors';
+import { rateLimit } from 'express-rate-limit';
+import helmet from 'helmet';
+import { UserError } from '../errors.js';
+
+export const securityHeaders = () =>
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // react-native-web writes its styles inline; maplibre draws in a worker.
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'font-src': ["'self'", 'data:'],
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'worker-src': ["'self'", 'blob:'],
+        // It would break plain http on a laptop or a local network.
+        'upgrade-insecure-requests': null,
+      },
+    },
+    // Google's sign-in window has to report back to ours.
+    crossOriginOpenerPolicy: false,
+  });
+
+export const allowOrigins = origins =>
+  cors({ origin: origins, exposedHeaders: ['ETag'], maxAge: 600 });
+
+export const limitRequests = perMinute =>
+  rateLimit({
+    windowMs: 60_000,
+    limit: perMinute,
+    legacyHeaders: false,
+    standardHeaders: 'draft-7',
+    validate: { xForwardedForHeader: false, forwardedHeader: false },
+    handler: (req, res, next) =>
+      next(
+        new UserError('Too many requests. Try again in a minute.', {
+          status: 429,
+          code: 'rate_limited',
+        }),
+      ),
+  });
+
+export function noStoreByDefault(req, res, next) {
+  res.setHeader('Cache-Control', 'private, no-store');
+  next();
+}
+
+/** Logs the route's pattern: a query or a place id would tell where someone is. */
+export const logRequests = log => (req, res, next) => {
+  const started = performance.now();
+  res.on('finish', () => {
+    const route = req.route?.path ?? '-';
+    const ms = Math.round(performance.now() - started);
+    log(`${req.method} ${route} ${res.statusCode} ${ms}ms`);
+  });
+  next();
+};

@@ -1,0 +1,11 @@
+export { answerFailure, MAX_BODY_KB, refuseUnknownRoute } from './failures.js';
+export {
+  allowOrigins,
+  limitRequests,
+  logRequests,
+  noStoreByDefault,
+  securityHeaders,
+} from './guards.js';
+export { parseBaseCell, parseBox, parseInput } from './input.js';
+export { sendPublic, sendPublicGzipped } from './send.js';
+export { serveWebApp } from './webApp.js';

@@ -1,0 +1,48 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+const gzip = promisify(zlib.gzip);
+const gunzip = promisify(zlib.gunzip);
+
+const MIN_BYTES_TO_COMPRESS = 1024;
+const ON_THE_FLY = { level: 2, chunkSize: 64 * 1024 };
+
+const wantsGzip = req => req.acceptsEncodings('gzip') === 'gzip';
+
+/** Sets the validators, and answers 304 if the caller's copy is current. */
+function answerIfFresh(req, res, bytes) {
+  const etag = `W/"${hash('sha1', bytes, 'base64url')}"`;
+  res.setHeader('Cache-Control', 'public, no-cache');
+  res.setHeader('ETag', etag);
+  res.vary('Accept-Encoding');
+  // Not req.fresh: fetch() adds "no-cache" to any hand-made If-None-Match.
+  const fresh = req.headers['if-none-match']?.includes(etag.slice(2));
+  if (fresh) res.status(304).end();
+  return fresh;
+}
+
+function sendJsonBytes(res, bytes, encoding) {
+  res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  res.setHeader('Content-Length', bytes.length);
+  if (encoding) res.setHeader('Content-Encoding', encoding);
+  res.end(bytes);
+}
+
+/** Sends JSON text that anyone may cache, but must revalidate. */
+export async function sendPublic(req, res, json) {
+  const bytes = Buffer.from(json);
+  if (answerIfFresh(req, res, bytes)) return;
+  if (bytes.length < MIN_BYTES_TO_COMPRESS || !wantsGzip(req)) {
+    sendJsonBytes(res, bytes);
+  } else {
+    sendJsonBytes(res, await gzip(bytes, ON_THE_FLY), 'gzip');
+  }
+}
+
+/** The same, for JSON that was gzipped when it was stored. */
+export async function sendPublicGzipped(req, res, gzipped) {
+  if (answerIfFresh(req, res, gzipped)) return;
+  if (wantsGzip(req)) sendJsonBytes(res, gzipped, 'gzip');
+  else sendJsonBytes(res, await gunzip(gzipped));
+}

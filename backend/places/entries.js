@@ -1,0 +1,153 @@
+// An entry is what imports know of a place. With its review and the ownership
+// rules it gives the public record, which is stored ready to send.
+import { fromMicro, toMicro, wrapLongitude } from '../../domain/cells.js';
+import { foldText } from '../../domain/text.js';
+import { insertRows, isOneOf, visibleAt } from '../db/index.js';
+import { decideOwnership, ownDomain } from '../ownership/index.js';
+import { cellKey } from './keys.js';
+import { idOf } from './state.js';
+
+const COLUMNS = {
+  serial: 'integer',
+  cell: 'integer',
+  category_id: 'text',
+  status: 'text',
+  rule: 'integer',
+  lat: 'double precision',
+  lon: 'double precision',
+  osm_id: 'text',
+  name_key: 'text',
+  phone: 'text',
+  domain: 'text',
+  state: 'text',
+  zip: 'text',
+  import_id: 'integer',
+  removed: 'integer',
+  dropped: 'integer',
+  facts: 'text',
+  links: 'text',
+  record: 'text',
+  born: 'integer',
+};
+const COLUMN_NAMES = Object.keys(COLUMNS);
+
+const toSixDecimals = degrees => fromMicro(toMicro(degrees)) || 0;
+
+function composeRecord(id, details, ownership, updatedAt) {
+  return {
+    id,
+    osmId: details.osmId ?? null,
+    name: details.name,
+    categoryId: details.categoryId,
+    lat: toSixDecimals(details.lat),
+    lon: wrapLongitude(toSixDecimals(details.lon)),
+    street: details.street ?? null,
+    city: details.city ?? null,
+    state: details.state ?? null,
+    zip: details.zip ?? null,
+    phone: details.phone ?? null,
+    otherPhones: details.otherPhones ?? [],
+    website: details.website ?? null,
+    openingHours: details.openingHours ?? null,
+    keywords: details.keywords ?? [],
+    ownershipStatus: ownership.ownershipStatus,
+    ownerName: ownership.ownerName,
+    ownerVia: ownership.ownerVia,
+    ownerStake: ownership.ownerStake,
+    ownershipChangedAt: ownership.ownershipChangedAt,
+    ownershipChangedPrecision: ownership.ownershipChangedPrecision,
+    ownershipScope: ownership.ownershipScope,
+    brandName: ownership.brandName,
+    localBanner: ownership.localBanner,
+    sources: ownership.sources.map(source => ({
+      sourceType: source.sourceType,
+      sourceName: source.sourceName,
+      url: source.url ?? null,
+      retrievedAt: source.retrievedAt ?? null,
+    })),
+    updatedAt,
+  };
+}
+
+function reviewedDetails(facts, review) {
+  if (!review) return facts;
+  const details = { ...facts, ...review.fields };
+  details.otherPhones = facts.otherPhones?.filter(
+    phone => phone !== details.phone,
+  );
+  return details;
+}
+
+/** An entry's public `record`, and its `row` of the places table. */
+export function composePlace(entry, review, { idPrefix, updatedAt }) {
+  const { serial, facts, links = {} } = entry;
+  const ownership = decideOwnership({ facts, links, review });
+  const record = composeRecord(
+    idOf(idPrefix, serial),
+    reviewedDetails(facts, review),
+    ownership,
+    updatedAt,
+  );
+  const row = {
+    serial,
+    cell: cellKey(record),
+    category_id: record.categoryId,
+    status: record.ownershipStatus,
+    rule: ownership.rule,
+    lat: record.lat,
+    lon: record.lon,
+    osm_id: record.osmId,
+    name_key: foldText(record.name),
+    phone: record.phone,
+    domain: record.website && ownDomain(record.website),
+    state: record.state,
+    zip: record.zip,
+    import_id: entry.importId ?? null,
+    // `dropped` is the imports' word alone; a reviewer's, if any, outranks it.
+    removed: Number(review?.closed ?? Boolean(entry.removed)),
+    dropped: Number(Boolean(entry.removed)),
+    facts: JSON.stringify(facts),
+    links: JSON.stringify(links),
+    record: JSON.stringify(record),
+  };
+  return { record, row };
+}
+
+export function insertPlaces(trx, generation, rows) {
+  const values = rows.map(row =>
+    COLUMN_NAMES.map(name => (name === 'born' ? generation : row[name])),
+  );
+  return insertRows(trx, 'places', COLUMNS, values);
+}
+
+export async function readReviews(db, serials) {
+  const rows = await db
+    .selectFrom('place_reviews')
+    .selectAll()
+    .where(isOneOf(db, 'serial', serials))
+    .execute();
+  return new Map(rows.map(row => [row.serial, JSON.parse(row.review)]));
+}
+
+/** Entries at a generation, each with its `record` and `review`. */
+export async function readEntries(db, generation, narrow) {
+  const rows = await narrow(
+    db
+      .selectFrom('places')
+      .select(['serial', 'import_id', 'dropped', 'facts', 'links', 'record'])
+      .where(visibleAt(generation)),
+  ).execute();
+  const reviews = await readReviews(
+    db,
+    rows.map(row => row.serial),
+  );
+  return rows.map(row => ({
+    serial: row.serial,
+    facts: JSON.parse(row.facts),
+    links: JSON.parse(row.links),
+    importId: row.import_id,
+    removed: Boolean(row.dropped),
+    record: JSON.parse(row.record),
+    review: reviews.get(row.serial) ?? null,
+  }));
+}

@@ -1,0 +1,11 @@
+export { cellKey } from './keys.js';
+export {
+  findPlace,
+  findPlaces,
+  hasPlaces,
+  placesInBox,
+  selectPlaces,
+} from './queries.js';
+export { reviewPlace } from './review.js';
+export { revise } from './revision.js';
+export { placesRoutes } from './routes.js';

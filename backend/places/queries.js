@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { splitAtAntimeridian } from '../../domain/cells.js';
+import { isOneOf, visibleAt } from '../db/index.js';
+import { cornerCells, keyBetween } from './keys.js';
+import { readState, serialOf } from './state.js';
+
+export const withRemovedFlag = (record, removed) =>
+  removed ? { ...record, removed: true } : record;
+
+export const livePlaces = db =>
+  db.selectFrom('places').where(visibleAt()).where('removed', '=', sql.lit(0));
+
+export const inBox = box =>
+  sql`${keyBetween('cell', cornerCells(box))}
+    and lon >= ${box[0]} and lat >= ${box[1]} and lon < ${box[2]} and lat < ${box[3]}`;
+
+/** The records of the ids that exist, in the order given. */
+export async function findPlaces(db, ids, { includeRemoved = false } = {}) {
+  const { id_prefix: prefix } = await readState(db);
+  const serials = ids.map(id => serialOf(prefix, id));
+  const rows = await db
+    .selectFrom('places')
+    .select(['serial', 'removed', 'record'])
+    .where(isOneOf(db, 'serial', serials))
+    .where(visibleAt())
+    .execute();
+  const bySerial = new Map(rows.map(row => [row.serial, row]));
+  return serials
+    .map(serial => bySerial.get(serial))
+    .filter(row => row && (includeRemoved || !row.removed))
+    .map(row => withRemovedFlag(JSON.parse(row.record), row.removed));
+}
+
+export async function findPlace(db, id, options) {
+  const [place = null] = await findPlaces(db, [id], options);
+  return place;
+}
+
+/** Records as their stored JSON text, for a box that does not cross 180°. */
+export async function recordTextsInBox(db, box, { category, limit } = {}) {
+  const rows = await livePlaces(db)
+    .select('record')
+    .where(inBox(box))
+    .$if(Boolean(category), query => query.where('category_id', '=', category))
+    .$if(Boolean(limit), query => query.limit(limit))
+    .execute();
+  return rows.map(row => row.record);
+}
+
+export async function placesInBox(db, box) {
+  const texts = await Promise.all(
+    splitAtAntimeridian(box).map(part => recordTextsInBox(db, part)),
+  );
+  return texts.flat().map(text => JSON.parse(text));
+}
+
+export const storedCells = (db, corners) =>
+  db
+    .selectFrom('cells')
+    .select(['place_count', 'body'])
+    .where(keyBetween('key', corners))
+    .where(visibleAt())
+    .execute();
+
+export async function hasPlaces(db) {
+  const cell = await db
+    .selectFrom('cells')
+    .select('key')
+    .where(visibleAt())
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(cell);
+}
+
+/** Live records, chosen by `narrow(query)` on the lookup columns. */
+export async function selectPlaces(db, narrow) {
+  const rows = await narrow(livePlaces(db).select('record')).execute();
+  return rows.map(row => JSON.parse(row.record));
+}

@@ -1,0 +1,40 @@
+import { saveBasemap } from '../basemap/index.js';
+import { importPartnerList } from '../partners/index.js';
+import { revise } from '../places/index.js';
+import { seedSamplePicks } from '../recommendations/index.js';
+import {
+  PARTNER_NAME,
+  partnerList,
+  VET_BUYER,
+  VET_SALE_YEAR,
+} from './owners.js';
+import { BOUGHT_VET_NAME, townShops } from './shops.js';
+import { CENTRE, TOWN, townFeatures } from './streets.js';
+
+export { seededRandom } from './random.js';
+
+export const SAMPLE = {
+  centre: CENTRE,
+  city: TOWN.city,
+  boughtVetName: BOUGHT_VET_NAME,
+  boughtVetOwner: VET_BUYER,
+  boughtVetYear: VET_SALE_YEAR,
+  partnerName: PARTNER_NAME,
+};
+
+/** Fills an empty database with the sample town. */
+export async function seedSample(db) {
+  const shops = townShops();
+  await revise(db, async revision => {
+    const first = await revision.newSerials(shops.length);
+    await revision.save(
+      shops.map((facts, index) => ({ serial: first + index, facts })),
+    );
+    await saveBasemap(revision, 'sample', townFeatures());
+  });
+  await importPartnerList(db, {
+    text: partnerList(shops),
+    source: PARTNER_NAME,
+  });
+  await seedSamplePicks(db);
+}

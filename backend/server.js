@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { isIPv6 } from 'node:net';
+import { createApp } from './app.js';
+import { UserError } from './errors.js';
+
+const DRAIN_LIMIT_MS = 15_000;
+const SWEEP_EVERY_MS = 25;
+// Longer than a load balancer's usual minute, so it never reuses a closing socket.
+const KEEP_ALIVE_MS = 65_000;
+
+async function drain(server) {
+  const closed = once(server.close(), 'close');
+  const sweep = setInterval(
+    () => server.closeIdleConnections(),
+    SWEEP_EVERY_MS,
+  );
+  const limit = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS);
+  await closed;
+  clearInterval(sweep);
+  clearTimeout(limit);
+}
+
+/** Starts the API. `close()` stops it once the requests under way are answered. */
+export async function listen(context) {
+  const { host, port } = context.settings;
+  const server = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: 30_000 },
+    createApp(context),
+  );
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (cause) {
+    const message =
+      cause.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Set PORT to another.`
+        : `Cannot listen on ${host}, port ${port} (${cause.code}). Check HOST and PORT.`;
+    throw new UserError(message, { cause });
+  }
+  const url = `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`;
+  return { url, server, close: () => drain(server) };
+}
+
+/** Serves until SIGINT or SIGTERM, then drains. */
+export async function serveUntilStopped({ db, settings, standIns }) {
+  const { url, close } = await listen({
+    db,
+    settings,
+    standIns,
+    env: process.env,
+    now: () => new Date(),
+    log: line => console.error(line),
+  });
+  const stopped = new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  console.log(`Independent Shop Map is at ${url}`);
+  await stopped;
+  await close();
+}

@@ -1,0 +1,61 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { UserError } from './errors.js';
+
+const SHIPPED_WEB_DIR = path.join(import.meta.dirname, '../build/web');
+
+const wholeNumber = z.coerce.number().int().min(0);
+const commaList = z
+  .string()
+  .transform(text => text.split(',').map(item => item.trim()));
+const origin = z
+  .url({ protocol: /^https?$/ })
+  .transform(url => new URL(url).origin);
+
+const environmentSchema = z.object({
+  PORT: wholeNumber.max(65_535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address')
+    .optional(),
+  WEB_DIR: z.string().default(SHIPPED_WEB_DIR),
+  CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
+  TRUST_PROXY_HOPS: wholeNumber.default(0),
+  RATE_LIMIT_PER_MINUTE: wholeNumber.optional(),
+  LOG_REQUESTS: z.stringbool().default(false),
+});
+
+export function readSettings(env) {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(given),
+  );
+  if (error) {
+    const [issue] = error.issues;
+    throw new UserError(`${issue.path[0]} is not valid. ${issue.message}.`);
+  }
+  const dataDir = path.resolve(data.DATA_DIR);
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir,
+    databaseUrl: data.DATABASE_URL ?? null,
+    databaseFile: path.join(dataDir, 'shop-map.sqlite'),
+    sample: false,
+    webDir: path.resolve(data.WEB_DIR),
+    corsOrigins: data.CORS_ORIGINS,
+    trustProxyHops: data.TRUST_PROXY_HOPS,
+    rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
+    logRequests: data.LOG_REQUESTS,
+  };
+}
+
+/** The same settings, pointed at the sample town's throwaway file. */
+export const sampleSettings = settings => ({
+  ...settings,
+  databaseUrl: null,
+  databaseFile: path.join(settings.dataDir, 'sample.sqlite'),
+  sample: true,
+});
