@@ -134,6 +134,19 @@ test('a kind of business lists that kind first, nearest first', () => {
   ]);
 });
 
+test('a speciality lists places named for it above the rest of its kind', () => {
+  const index = indexOf(
+    placesOf([
+      ['Iron Works', 'gym'],
+      ['Lotus Yoga', 'gym'],
+    ]),
+  );
+  assert.deepEqual(namesIn(index.search('yoga', where)), [
+    'Lotus Yoga',
+    'Iron Works',
+  ]);
+});
+
 test('a bought vet is set apart with the toggle off, and in line with it on', () => {
   const rows = town.search('elm vet', where);
   assert.deepEqual(namesIn(splitByOwnership(rows, false).flagged), ['Elm Vet']);

@@ -53,7 +53,7 @@ function costsOfPhrases(matches, position, hits) {
     const isWhole = countWords(hits[id]) >= size;
     // "marlos" is a little like the "mart" of "mini mart", which is no reason
     // to list every corner store.
-    if (field === FIELDS.category && !isWhole && isLooseMatch(spellingCost)) {
+    if (field.isCategory && !isWhole && isLooseMatch(spellingCost)) {
       return;
     }
     const cost = spellingCost + (isWhole ? field.wholeCost : field.partCost);

@@ -10,6 +10,10 @@ import { parseQuery } from './words.js';
 // People add these to any kind of business: "pizza shop", "hardware store".
 const KIND_FILLERS = ['shop', 'store', 'place'];
 
+// A category's first terms describe all its places ("gym", "fitness"); later
+// ones only some ("yoga"), so places with the word in their name rank higher.
+const SYNONYM_COUNT = 3;
+
 /**
  * A growing index from words to the slots of places: directly for names, and
  * otherwise through a phrase (a street, a kind of business) that is folded
@@ -61,9 +65,10 @@ export function createPlaceIndex() {
   const fileCategory = filer((id, slots) => {
     const category = categoryById(id);
     if (!category) return; // A newer server may know more categories.
-    for (const term of [category.label, ...category.searchTerms]) {
-      addPhrase(FIELDS.category, foldedWords(term), KIND_FILLERS, slots);
-    }
+    [category.label, ...category.searchTerms].forEach((term, position) => {
+      const field = position <= SYNONYM_COUNT ? 'category' : 'speciality';
+      addPhrase(FIELDS[field], foldedWords(term), KIND_FILLERS, slots);
+    });
   });
 
   return {
