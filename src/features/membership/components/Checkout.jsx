@@ -32,6 +32,7 @@ export function Checkout({ membership }) {
     ? (membership.nextTierUsd ?? membership.tierUsd)
     : null;
   const tier = chosenTier ?? renewalTier ?? TIERS_USD[0];
+  const isNewTier = tier !== renewalTier;
   // Until the membership is known, a member could pay a second time.
   const canUseStore = isOnline && checkout.isAvailable && (!user || membership);
   const signedIn = action =>
@@ -39,7 +40,6 @@ export function Checkout({ membership }) {
 
   let payLabel = `Pay ${formatTier(tier)}`;
   if (!user) payLabel = 'Sign in to join';
-  else if (tier === renewalTier) payLabel = `Renewing at ${formatTier(tier)}`;
   else if (renewalTier) payLabel = `Change to $${tier} at renewal`;
 
   return (
@@ -55,7 +55,7 @@ export function Checkout({ membership }) {
         Every amount gives the same membership. It renews each year until you
         cancel it in the store.
       </Text>
-      {checkout.isStandIn && (
+      {checkout.isStandIn && isNewTier && (
         <>
           <SectionLabel>Test card · no money is taken</SectionLabel>
           <Choice
@@ -83,12 +83,14 @@ export function Checkout({ membership }) {
           message={checkout.refusal}
         />
       )}
-      <Button
-        label={payLabel}
-        busy={checkout.isBusy}
-        disabled={!canUseStore || tier === renewalTier}
-        onPress={signedIn(() => checkout.buy(tier))}
-      />
+      {isNewTier && (
+        <Button
+          label={payLabel}
+          busy={checkout.isBusy}
+          disabled={!canUseStore}
+          onPress={signedIn(() => checkout.buy(tier))}
+        />
+      )}
       <Button
         kind="plain"
         label="Restore purchase"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuRow, SectionLabel, SkeletonRows, Text } from '../../../components';
+import { categoryOf } from '../../place';
 import { usePicks } from '../hooks/usePicks';
-import { categoryName } from '../pickRows';
 import { countPicks } from '../wording';
 import { LoadFailure } from './LoadFailure';
 
@@ -25,7 +25,7 @@ export function EarlyCategories({ isUnlocked }) {
           key={categoryId}
           icon={isUnlocked ? 'unlock' : 'lock'}
           tone={isUnlocked ? 'accent' : 'neutral'}
-          title={categoryName(categoryId)}
+          title={categoryOf({ categoryId }).plural}
           subtitle={`${countPicks(count)} ${isUnlocked ? 'unlocked' : 'for members'}`}
           onPress={isUnlocked ? openPicks : undefined}
         />

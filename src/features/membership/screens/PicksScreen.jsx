@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   MenuRow,
@@ -16,7 +15,7 @@ import { showPlaceOnMap } from '../../map';
 import { PlaceRow } from '../../place';
 import { LoadFailure } from '../components/LoadFailure';
 import { usePicks } from '../hooks/usePicks';
-import { pickRows } from '../pickRows';
+import { pickSections } from '../pickSections';
 import { countPicks } from '../wording';
 
 function countLocked({ recommendations, earlyCategories }) {
@@ -24,32 +23,23 @@ function countLocked({ recommendations, earlyCategories }) {
   return earlyCategories.reduce((sum, { count }) => sum + count, 0);
 }
 
-const rowType = row => (row.heading ? 'heading' : 'pick');
+const renderHeading = ({ section }) => (
+  <SectionLabel style={styles.row}>{section.title}</SectionLabel>
+);
 
-function renderRow({ item: { heading, place, miles, note } }) {
-  return (
-    <View style={styles.row}>
-      {heading ? (
-        <SectionLabel>{heading}</SectionLabel>
-      ) : (
-        <PlaceRow
-          place={place}
-          miles={miles}
-          note={note}
-          onPress={() => showPlaceOnMap(place)}
-        />
-      )}
-    </View>
-  );
-}
+const renderPick = ({ item }) => (
+  <View style={styles.row}>
+    <PlaceRow {...item} onPress={() => showPlaceOnMap(item.place)} />
+  </View>
+);
 
 export function PicksScreen() {
   const navigation = useNavigation();
   const { origin, fromDevice } = useOrigin();
   const picks = usePicks();
   const { data } = picks;
-  const rows = useMemo(
-    () => pickRows(data?.recommendations ?? [], origin),
+  const sections = useMemo(
+    () => pickSections(data?.recommendations ?? [], origin),
     [data, origin],
   );
   const locked = data ? countLocked(data) : 0;
@@ -66,10 +56,10 @@ export function PicksScreen() {
           onPress={() => navigation.navigate('Membership')}
         />
       )}
-      {rows.length > 0 && !fromDevice && (
+      {sections.length > 0 && !fromDevice && (
         <Notice icon="map-o" message="Distances are from the map center." />
       )}
-      {data && rows.length === 0 && (
+      {data && sections.length === 0 && (
         <EmptyState
           icon="star-o"
           title={locked > 0 ? 'No public picks yet' : 'No picks yet'}
@@ -86,13 +76,14 @@ export function PicksScreen() {
 
   return (
     <Screen title="Picks" back={false} scroll={false}>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={rowType}
+      {/* In a browser, FlashList goes blank if picks unlock while it is hidden. */}
+      <SectionList
+        sections={sections}
+        renderSectionHeader={renderHeading}
+        renderItem={renderPick}
+        keyExtractor={pick => pick.place.id}
+        stickySectionHeadersEnabled={false}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     </Screen>

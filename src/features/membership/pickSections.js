@@ -1,0 +1,17 @@
+import { rankByDistance } from '../../../domain/distance';
+import { categoryOf } from '../place';
+
+/** A section per category; sections and their picks come nearest first. */
+export function pickSections(recommendations, origin) {
+  const notes = new Map(recommendations.map(pick => [pick.placeId, pick.note]));
+  const places = recommendations.map(pick => pick.place);
+  const sections = new Map();
+  for (const { place, miles } of rankByDistance(places, origin)) {
+    const key = place.categoryId;
+    if (!sections.has(key)) {
+      sections.set(key, { key, title: categoryOf(place).plural, data: [] });
+    }
+    sections.get(key).data.push({ place, miles, note: notes.get(place.id) });
+  }
+  return [...sections.values()];
+}
