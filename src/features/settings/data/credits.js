@@ -50,6 +50,11 @@ export const CREDITS = [
         url: 'https://github.com/topojson/us-atlas',
       },
       {
+        name: 'world-atlas',
+        detail: 'Country outlines from Natural Earth. ISC.',
+        url: 'https://github.com/topojson/world-atlas',
+      },
+      {
         name: 'country-coder',
         detail: 'National borders. ISC.',
         url: 'https://github.com/rapideditor/country-coder',
