@@ -1,0 +1,2 @@
+export { basemapRoutes } from './routes.js';
+export { removeBasemap, saveBasemap } from './queries.js';

@@ -1,0 +1,30 @@
+import { SingleBar } from 'cli-progress';
+import { describeSummary, importExtracts } from '../importer/index.js';
+
+export async function runImport(db, sources) {
+  const bar = new SingleBar({
+    format: '{step} {bar} {percentage}%',
+    clearOnComplete: true,
+  });
+  bar.start(1, 0, { step: 'Opening' });
+  const onProgress = (step, done, total) => {
+    bar.setTotal(total || 1);
+    bar.update(done, { step });
+    // Reading blocks the event loop, and with it the bar's own timer.
+    if (process.stderr.isTTY) bar.render();
+  };
+  const summary = await importExtracts(db, sources, { onProgress }).finally(
+    () => bar.stop(),
+  );
+  console.log(describeSummary(summary));
+}
+
+export function register(program, withDatabase) {
+  program
+    .command('import')
+    .description(
+      'import OpenStreetMap extracts: PBF, XML, gzipped XML or Overpass JSON',
+    )
+    .argument('<extracts...>', 'files or URLs')
+    .action(sources => withDatabase(({ db }) => runImport(db, sources)));
+}

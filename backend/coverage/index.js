@@ -1,0 +1,2 @@
+export { stateAt } from './stateAt.js';
+export { STATE_CODES, stateFeatures } from './states.js';

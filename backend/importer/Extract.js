@@ -1,0 +1,138 @@
+import { closeSync } from 'node:fs';
+import { stateAt } from '../coverage/index.js';
+import { Findings } from './Findings.js';
+import { openReader } from './read/index.js';
+import { locateParts } from './read/locateParts.js';
+import { openSource, sourceName } from './read/source.js';
+import { Spool } from './scratch.js';
+import { mergeDuplicates } from './tidy/duplicates.js';
+import { sceneryGeometry, siteBox } from './tidy/geometry.js';
+import { seaFeature } from './tidy/sea.js';
+
+const MAX_SCENERY = 750_000;
+// Tools that strip edit times leave 1970 behind.
+const OSM_FOUNDED = Date.parse('2004-08-09');
+const DAY = 86_400_000;
+
+/** One file, read and tidied onto scratch disk. It has not touched the database. */
+export class Extract {
+  findings = new Findings();
+  leftOut = {
+    closed: 0,
+    unnamed: 0,
+    outsideUs: 0,
+    noPosition: 0,
+    duplicates: 0,
+  };
+  /** When its data was current, as ISO text, or null if the file does not say. */
+  dataTime = null;
+  /** The box that the file says it covers, or null. */
+  bounds = null;
+  isCitySized = true;
+  sceneryCount = 0;
+
+  #source;
+  #sceneryOffered = 0;
+  #scenery = new Spool();
+
+  constructor(source) {
+    this.#source = source;
+    this.name = sourceName(source);
+  }
+
+  async read(progress) {
+    const file = await openSource(this.#source, progress);
+    const unlocated = new Spool();
+    let reader;
+    try {
+      reader = await openReader(file);
+      this.isCitySized = reader.withBasemap;
+      await this.#readItems(reader, unlocated, file.size, progress);
+    } finally {
+      await reader?.close();
+      unlocated.close();
+      closeSync(file.fd);
+    }
+    this.leftOut.duplicates = mergeDuplicates(this.findings);
+  }
+
+  async #readItems(reader, unlocated, size, progress) {
+    let waiting = 0;
+    const { dataTime, bounds } = await reader.scan(
+      item => {
+        if (item.kind === 'scenery' && !this.#hasRoomForScenery()) return;
+        if (!item.parts) return this.#keep(item);
+        unlocated.push(item);
+        waiting++;
+      },
+      bytes => progress('Reading', bytes, size),
+    );
+    // A date in the future would shut out every later import.
+    const isPlausible = dataTime > OSM_FOUNDED && dataTime < Date.now() + DAY;
+    this.dataTime = isPlausible ? new Date(dataTime).toISOString() : null;
+    this.bounds = bounds ?? null;
+
+    let located = 0;
+    progress('Placing', located, waiting);
+    await locateParts(reader, unlocated, item => {
+      this.#keep(item);
+      if (++located % 5000 === 0) progress('Placing', located, waiting);
+    });
+  }
+
+  #hasRoomForScenery() {
+    this.isCitySized &&= ++this.#sceneryOffered <= MAX_SCENERY;
+    return this.isCitySized;
+  }
+
+  #keep(item) {
+    if (item.kind === 'scenery') {
+      this.#keepScenery(item);
+    } else if (item.kind === 'unnamed') {
+      this.leftOut.unnamed++;
+    } else if (item.kind === 'closed') {
+      this.leftOut.closed++;
+      this.findings.addClosed(item.key);
+    } else {
+      this.#keepSite(item);
+    }
+  }
+
+  #keepScenery(item) {
+    const geometry = this.isCitySized && sceneryGeometry(item);
+    if (!geometry) return;
+    this.#scenery.push({ properties: item.properties, geometry });
+    this.sceneryCount++;
+  }
+
+  #keepSite(item) {
+    const box = item.parts
+      ? siteBox(item.parts)
+      : [item.lon, item.lat, item.lon, item.lat];
+    const middle = box && {
+      lon: (box[0] + box[2]) / 2,
+      lat: (box[1] + box[3]) / 2,
+    };
+    const state = middle && stateAt(middle, item.claimedState);
+    if (state) this.findings.addSite(item, middle, box, state);
+    else if (item.kind === 'place')
+      this.leftOut[box ? 'outsideUs' : 'noPosition']++;
+  }
+
+  /** GeoJSON features for the base map. */
+  *scenery() {
+    const coastlines = [];
+    for (const feature of this.#scenery) {
+      if (feature.properties.kind === 'coastline')
+        coastlines.push(...feature.geometry.coordinates);
+      else yield feature;
+    }
+    const sea = this.bounds && seaFeature(coastlines, this.bounds);
+    if (sea) yield sea;
+  }
+
+  close() {
+    this.findings.close();
+    this.#scenery.close();
+  }
+}

@@ -1,0 +1,61 @@
+import { visibleAt } from '../db/index.js';
+import { UserError } from '../errors.js';
+import { refreshOwnership } from '../ownership/index.js';
+import { revise } from '../places/index.js';
+import { Extract } from './Extract.js';
+import { ExtractMerge } from './merge/ExtractMerge.js';
+import { ExtractError } from './read/ExtractError.js';
+
+async function read(extract, onProgress) {
+  try {
+    await extract.read(onProgress);
+  } catch (error) {
+    if (!(error instanceof ExtractError)) throw error;
+    throw new UserError(`Cannot import ${extract.name}: ${error.message}`);
+  }
+}
+
+async function countByStatus({ db, generation }) {
+  const rows = await db
+    .selectFrom('places')
+    .select(['status', eb => eb.fn.countAll().as('count')])
+    .where('removed', '=', 0)
+    .where(visibleAt(generation))
+    .groupBy('status')
+    .execute();
+  return Object.fromEntries(
+    rows.map(({ status, count }) => [status, Number(count)]),
+  );
+}
+
+/**
+ * Imports files or URLs, all or nothing. Every one is read before the database
+ * is touched. `onProgress(step, done, total)` follows the work.
+ */
+export async function importExtracts(
+  db,
+  sources,
+  { onProgress = () => {} } = {},
+) {
+  const extracts = sources.map(source => new Extract(source));
+  try {
+    for (const extract of extracts) await read(extract, onProgress);
+    return await revise(db, async revision => {
+      const files = [];
+      for (const extract of extracts) {
+        const { name, leftOut, isCitySized } = extract;
+        files.push({
+          name,
+          leftOut,
+          isCitySized,
+          ...(await new ExtractMerge(revision, extract).run(onProgress)),
+        });
+      }
+      onProgress('Finishing', 0, 1);
+      await refreshOwnership(revision);
+      return { files, statuses: await countByStatus(revision) };
+    });
+  } finally {
+    extracts.forEach(extract => extract.close());
+  }
+}

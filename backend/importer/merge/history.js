@@ -1,0 +1,54 @@
+// What each earlier import said, kept apart from the places so that a place
+// which has not changed is never rewritten. An import's serials are:
+//   held      in its file
+//   carried   taken over from an import it superseded, outside what it covers
+//   dropped   removed by it, or by an import that it superseded
+import { retire, visibleAt } from '../../db/index.js';
+import { serialsInRuns } from './SerialSet.js';
+
+export async function loadImports(revision) {
+  const rows = await revision.db
+    .selectFrom('imports')
+    .select(['id', 'data_time', 'serials'])
+    .where(visibleAt(revision.generation))
+    .orderBy('id')
+    .execute();
+  return rows.map(row => ({
+    id: row.id,
+    dataTime: row.data_time,
+    ...JSON.parse(row.serials),
+  }));
+}
+
+/** An extract that does not give its date is neither older nor newer than any. */
+export const isNewer = (earlier, dataTime) =>
+  Boolean(earlier.dataTime && dataTime && earlier.dataTime > dataTime);
+
+export function* serialsOf(earlier, lists) {
+  for (const list of lists) yield* serialsInRuns(earlier[list]);
+}
+
+export function recordImport(
+  revision,
+  { id, name, dataTime, serials },
+  superseded,
+) {
+  return revision.write(async trx => {
+    for (const earlier of superseded) {
+      await retire(trx, 'imports', revision.generation, eb =>
+        eb('id', '=', earlier.id),
+      );
+    }
+    await trx
+      .insertInto('imports')
+      .values({
+        id,
+        name,
+        data_time: dataTime,
+        imported_at: new Date().toISOString(),
+        serials: JSON.stringify(serials),
+        born: revision.generation,
+      })
+      .execute();
+  });
+}

@@ -1,0 +1,4 @@
+/** A fault in a file. The message continues the sentence "Cannot import FILE: ". */
+export class ExtractError extends Error {}
+
+export const CUT_OFF = 'the file is cut off. Download it again.';

@@ -1,0 +1,76 @@
+// Node positions are whole units of 10^-7 degrees, as OSM keeps them, in an
+// array that runs beside a sorted array of the ids that were asked for.
+
+const UNITS_PER_DEGREE = 1e7;
+const MISSING = -(2 ** 31);
+
+/** Typed arrays that worker threads can use without a copy. */
+const shared = (Type, length) =>
+  new Type(new SharedArrayBuffer(length * Type.BYTES_PER_ELEMENT));
+
+export const isPosition = (lon, lat) =>
+  typeof lon === 'number' &&
+  typeof lat === 'number' &&
+  Math.abs(lon) <= 180 &&
+  Math.abs(lat) <= 90;
+
+export function sortedIds(lists) {
+  const ids = shared(
+    Float64Array,
+    lists.reduce((sum, list) => sum + list.length, 0),
+  );
+  let length = 0;
+  for (const list of lists) {
+    for (const id of list) ids[length++] = id;
+  }
+  ids.sort();
+  let distinct = 0;
+  for (const id of ids) {
+    if (distinct === 0 || id !== ids[distinct - 1]) ids[distinct++] = id;
+  }
+  return ids.subarray(0, distinct);
+}
+
+/** The index of the first id that is not below `id`. */
+export function lowerBound(ids, id) {
+  let low = 0;
+  let high = ids.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (ids[middle] < id) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export const includesId = (ids, id) => ids[lowerBound(ids, id)] === id;
+
+export const newPositions = ids =>
+  shared(Int32Array, ids.length * 2).fill(MISSING);
+
+/** Returns `(id, lon, lat) =>`, which records a node if it was asked for. */
+export function positionRecorder(ids, positions) {
+  let next = 0;
+  let previousId = -Infinity;
+  return (id, lon, lat) => {
+    // Ids mostly rise, so the place in the list is seldom searched for.
+    if (id < previousId || id > ids[next]) next = lowerBound(ids, id);
+    previousId = id;
+    if (ids[next] !== id || !isPosition(lon, lat)) return;
+    positions[next * 2] = Math.round(lon * UNITS_PER_DEGREE);
+    positions[next * 2 + 1] = Math.round(lat * UNITS_PER_DEGREE);
+  };
+}
+
+/** `[lon, lat]` for each node, or null where the file lacks it. */
+export function pointsOf(nodeIds, ids, positions) {
+  let index = -1;
+  return nodeIds.map(id => {
+    index = ids[index + 1] === id ? index + 1 : lowerBound(ids, id);
+    if (positions[index * 2] === MISSING) return null;
+    return [
+      positions[index * 2] / UNITS_PER_DEGREE,
+      positions[index * 2 + 1] / UNITS_PER_DEGREE,
+    ];
+  });
+}
