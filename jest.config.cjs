@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/app/setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rnmapbox|@shopify|@reduxjs|immer|react-redux|standard-navigation))',
+    'node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@rnmapbox|@shopify|@reduxjs|immer|react-redux|standard-navigation|lineclip))',
   ],
   testTimeout: 60_000,
 };

@@ -9,4 +9,9 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// Modules run when first used, so other screens cost the map nothing at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

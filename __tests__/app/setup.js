@@ -1,4 +1,5 @@
 import '@rnmapbox/maps/setup-jest';
+import { NativeModules } from 'react-native';
 import { queryClient } from '../../src/api/client';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: size(400, 80),
   };
 });
+
+// The native modules have this event, but Mapbox's own mock lacks it.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
 
 // Collection timers would keep Jest from exiting.
 queryClient.setDefaultOptions({

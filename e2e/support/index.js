@@ -8,3 +8,4 @@ export {
   tapMapAt,
   waitForPin,
 } from './map.js';
+export { editPlace, isApiCall, recordInto, serveShops, SOLD } from './town.js';

@@ -32,8 +32,8 @@ const NO_HEADER = { headerShown: false };
 function TopListsTab() {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
-      <Stack.Screen name="Categories" component={CategoryGridScreen} />
-      <Stack.Screen name="TopList" component={TopListScreen} />
+      <Stack.Screen name="Categories" getComponent={() => CategoryGridScreen} />
+      <Stack.Screen name="TopList" getComponent={() => TopListScreen} />
     </Stack.Navigator>
   );
 }
@@ -57,18 +57,19 @@ function HomeTabs() {
       />
       <Tabs.Screen
         name="Picks"
-        component={PicksScreen}
+        getComponent={() => PicksScreen}
         options={{ title: 'Picks', icon: 'star-o' }}
       />
       <Tabs.Screen
         name="More"
-        component={MoreScreen}
+        getComponent={() => MoreScreen}
         options={{ title: 'More', icon: 'ellipsis-h' }}
       />
     </Tabs.Navigator>
   );
 }
 
+// With inline requires, `getComponent` loads a screen's code when it is opened.
 export function AppNavigator() {
   const { isDark, colors } = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -80,15 +81,15 @@ export function AppNavigator() {
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Saved" component={SavedScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="MyReports" component={MyReportsScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="Membership" component={MembershipScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
+        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+        <Stack.Screen name="MyReports" getComponent={() => MyReportsScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+        <Stack.Screen name="Membership" getComponent={() => MembershipScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

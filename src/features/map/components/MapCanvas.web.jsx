@@ -18,6 +18,9 @@ import './MapCanvas.css';
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 const TAP_REACH = 10;
+const HAS_WEBGL = Boolean(
+  document.createElement('canvas').getContext('webgl2'),
+);
 
 const toPoint = ({ lat, lng }) => ({ lat, lon: wrapLongitude(lng) });
 
@@ -82,7 +85,7 @@ function syncLayers(map, layers, drawn) {
   });
 }
 
-export function MapCanvas({
+function MapLibreCanvas({
   initialCamera,
   destination,
   sources,
@@ -94,7 +97,6 @@ export function MapCanvas({
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
-  const [hasFailed, setFailed] = useState(false);
   const [drawn] = useState(() => ({ sources: new Map(), layers: new Map() }));
   const allSources = { ...useBaseMap(view), ...sources };
   const allLayers = useMemo(
@@ -103,22 +105,12 @@ export function MapCanvas({
   );
 
   const emit = useEffectEvent((name, value) => handlers[name]?.(value));
-  const start = useEffectEvent(() => {
-    try {
-      return createMap(
-        container.current,
-        initialCamera,
-        Object.keys(allSources),
-      );
-    } catch {
-      setFailed(true);
-      return null;
-    }
-  });
+  const start = useEffectEvent(() =>
+    createMap(container.current, initialCamera, Object.keys(allSources)),
+  );
 
   useEffect(() => {
     const created = start();
-    if (!created) return undefined;
     const settle = () => {
       // A hidden tab's map has no size, and so no view worth loading.
       if (!container.current?.clientWidth) return;
@@ -165,10 +157,12 @@ export function MapCanvas({
     if (map && destination) moveTo(destination);
   }, [map, destination]);
 
-  if (hasFailed) {
-    return <MapUnavailable reason="This browser has WebGL turned off." />;
-  }
   return <View ref={container} testID="map" style={styles.map} />;
+}
+
+export function MapCanvas(props) {
+  if (HAS_WEBGL) return <MapLibreCanvas {...props} />;
+  return <MapUnavailable reason="This browser has WebGL turned off." />;
 }
 
 const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -50,7 +50,11 @@ function NothingHere({ view, message, style }) {
     <Notice
       icon="map-marker"
       message={message}
-      action={area ? { label: `Go to ${area.label}`, onPress: go } : undefined}
+      action={
+        area
+          ? { label: `Go to ${area.label ?? 'nearest places'}`, onPress: go }
+          : undefined
+      }
       style={style}
     />
   );

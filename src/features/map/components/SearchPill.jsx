@@ -8,11 +8,7 @@ export function SearchPill({ isLoading }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   return (
-    <Floating
-      aria-label="Search"
-      onPress={() => navigation.navigate('Search')}
-      style={styles.pill}
-    >
+    <Floating onPress={() => navigation.navigate('Search')} style={styles.pill}>
       <Icon name="search" tone="accent" />
       <Text tone="secondaryText" numberOfLines={1} style={styles.prompt}>
         Search shops, types or streets

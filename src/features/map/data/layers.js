@@ -197,8 +197,8 @@ const selectedLayers = theme => [
 
 /** Clusters stay past their zoom until the pins that replace them have loaded. */
 export const placeLayers = (theme, filter, hasPins) => [
-  ...clusterLayers(theme, hasPins ? PINS_ZOOM : MAX_ZOOM),
   ...pinLayers(theme, filter),
   ...markerLayers('device', theme.colors.mapDevice, theme),
+  ...clusterLayers(theme, hasPins ? PINS_ZOOM : MAX_ZOOM),
   ...selectedLayers(theme),
 ];

@@ -99,10 +99,11 @@ export function MapScreen({ navigation }) {
     () => placeLayers(theme, filter, content.hasPins),
     [theme, filter, content.hasPins],
   );
+  // On phones, layers stack in the order of their sources.
   const sources = {
-    clusters: content.clusters,
     places: content.pins,
     device: useOneFeature(position, pointFeature),
+    clusters: content.clusters,
     selected: useOneFeature(selected, placeFeature),
   };
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMiles } from '../../../../domain/distance';
-import { STATUS_LABELS } from '../../../../domain/ownershipWording';
 import { Card, StatusPill, Text } from '../../../components';
 import { categoryOf } from '../data/categoryOf';
 import { STATUS_LOOKS } from '../data/statusLooks';
@@ -10,20 +9,8 @@ export function PlaceRow({ place, miles, note, onPress }) {
   const { icon, tone, short } = STATUS_LOOKS[place.ownershipStatus];
   const category = categoryOf(place).label;
   const distance = miles === undefined ? null : formatMiles(miles);
-  const spoken = [
-    place.name,
-    category,
-    place.street,
-    distance,
-    STATUS_LABELS[place.ownershipStatus],
-    note,
-  ];
   return (
-    <Card
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <CategoryDisc categoryId={place.categoryId} />
         <View style={styles.copy}>

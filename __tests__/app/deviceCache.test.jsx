@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  readAnswer,
+  saveAnswer,
+  savedUrls,
+} from '../../src/features/place/api/deviceCache';
+
+const MEGABYTE = 'x'.repeat(1_000_000);
+
+beforeEach(() => AsyncStorage.clear());
+
+test('the cache stays within its budget, dropping what was used longest ago', async () => {
+  await Promise.all(
+    ['/a', '/b', '/c', '/a', '/d'].map(url => saveAnswer(url, MEGABYTE)),
+  );
+  expect(await savedUrls()).toEqual(['/c', '/a', '/d']);
+  expect(await readAnswer('/b')).toBeNull();
+  expect(await readAnswer('/d')).toBe(MEGABYTE);
+});
+
+test('an answer too large to keep never leaves the older one behind', async () => {
+  await saveAnswer('/a', 'old');
+  await saveAnswer('/a', MEGABYTE.repeat(2));
+  expect(await readAnswer('/a')).toBeNull();
+  expect(await savedUrls()).toEqual([]);
+});
+
+test('a failed write leaves no stale answer, and later writes go on', async () => {
+  await saveAnswer('/a', 'old');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await saveAnswer('/a', 'new');
+  await saveAnswer('/b', 'kept');
+  expect(await readAnswer('/a')).toBeNull();
+  expect(await readAnswer('/b')).toBe('kept');
+});

@@ -1,0 +1,223 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import {
+  extractPath,
+  needsExtracts,
+  startTestServer,
+} from '../__tests__/support/index.js';
+import { importExtracts } from '../backend/importer/index.js';
+import { selectPlaces } from '../backend/places/index.js';
+import { SAMPLE } from '../backend/sample/index.js';
+import { foldText } from '../domain/text.js';
+import {
+  drawnPlaces,
+  editPlace,
+  expectAccessible,
+  isApiCall,
+  lookAt,
+  mapAtRest,
+  needsBrowser,
+  openApp,
+  serveShops,
+  SOLD,
+  tapMapAt,
+  waitForPin,
+} from './support/index.js';
+
+const HERE = { lat: 46.8712, lon: -113.9934 };
+
+const findByName = async (server, name) =>
+  (
+    await selectPlaces(server.db, query =>
+      query.where('name_key', '=', foldText(name)),
+    )
+  )[0];
+const toggle = page => page.getByRole('switch', { name: 'Show chains & PE' });
+const close = page => page.getByRole('button', { name: 'Close' }).click();
+
+async function openCard(page, name) {
+  await waitForPin(page, name);
+  await mapAtRest(page);
+  await tapMapAt(page, await waitForPin(page, name));
+  const card = page.getByRole('dialog', { name });
+  await card.waitFor();
+  return card;
+}
+
+describe('place cards', { skip: needsBrowser }, () => {
+  test('check 1: a bought vet is hidden, then badged, with owner, year and source', async t => {
+    const server = await startTestServer(t, { sample: true });
+    const vet = await findByName(server, SAMPLE.boughtVetName);
+    const page = await openApp(t, server, { location: vet });
+    await page.getByText('Sample data').waitFor();
+    await mapAtRest(page);
+    const shown = await drawnPlaces(page);
+    assert.ok(shown.length > 0 && !shown.includes(vet.name));
+
+    await toggle(page).click();
+    assert.equal((await waitForPin(page, vet.name)).pin, 'vet-pe');
+    const card = await openCard(page, vet.name);
+    await card
+      .getByText(
+        `Now part of ${SAMPLE.boughtVetOwner} since ${SAMPLE.boughtVetYear}`,
+      )
+      .waitFor();
+    await card.getByText(`Source: ${SAMPLE.partnerName}`).waitFor();
+    await card.getByText('Partner dataset').waitFor();
+    const alternatives = card
+      .getByRole('group', { name: 'Independents near this place' })
+      .getByRole('button');
+    await alternatives.nth(2).waitFor();
+    assert.equal(await alternatives.count(), 3);
+    await expectAccessible(page);
+
+    await page.reload();
+    await waitForPin(page, vet.name);
+  });
+
+  test('check 2: unknown ownership says so, and absent fields leave no row', async t => {
+    const { server } = await serveShops(t, [
+      { ...HERE, name: 'Fern <b>& Finch</b>', phone: '+14065550101' },
+    ]);
+    const page = await openApp(t, server, {
+      location: HERE,
+      colorScheme: 'dark',
+    });
+    await waitForPin(page, 'Fern <b>& Finch</b>');
+    // From here on the server never answers: the card must not need it.
+    await page.route(isApiCall, () => {});
+    const card = await openCard(page, 'Fern <b>& Finch</b>');
+    await card.getByText('Independent, as far as we know').waitFor();
+    await card.getByText('Source: Open map data').waitFor();
+    await card.getByRole('link', { name: '(406) 555-0101' }).waitFor();
+    assert.doesNotMatch(
+      await card.innerText(),
+      /Website|Hours|Address|Now part of/,
+    );
+    await expectAccessible(page);
+  });
+
+  test('at 200% text the banner wraps and Report is within reach', async t => {
+    const { server, places } = await serveShops(t, [
+      { ...HERE, name: 'Elm Street Animal Hospital', categoryId: 'vet' },
+    ]);
+    await editPlace(server, places[0], SOLD);
+    const page = await openApp(t, server, {
+      location: HERE,
+      width: 320,
+      height: 640,
+    });
+    await toggle(page).click();
+    const card = await openCard(page, places[0].name);
+    await card.locator('[dir=auto]').evaluateAll(texts => {
+      for (const { style, size } of texts.map(text => ({
+        style: text.style,
+        size: parseFloat(getComputedStyle(text).fontSize),
+      }))) {
+        Object.assign(style, { fontSize: `${size * 2}px`, lineHeight: 1.3 });
+      }
+    });
+    const banner = await card
+      .getByText('Now part of Acme Partners since 2026')
+      .boundingBox();
+    assert.ok(banner.height > 80 && banner.x + banner.width <= 320);
+    await card.getByRole('button', { name: 'Report a mistake' }).click();
+    await page.getByRole('radio', { name: /wrong ownership/i }).waitFor();
+  });
+
+  test('the card is dragged up to expand and down to close', async t => {
+    const { server } = await serveShops(t, [{ ...HERE, name: 'Fern Café' }]);
+    const page = await openApp(t, server, { location: HERE });
+    const card = await openCard(page, 'Fern Café');
+    async function dragTo(y) {
+      await card.getByRole('heading').hover();
+      await page.mouse.down();
+      await page.mouse.move(150, y, { steps: 8 });
+      await page.mouse.up();
+    }
+    await dragTo(60);
+    await card.getByRole('button', { name: 'Show less' }).waitFor();
+    await dragTo(760);
+    await card.waitFor({ state: 'detached' });
+  });
+
+  test('the sale of a saved place is told once, with a link to its card', async t => {
+    const { server, places } = await serveShops(t, [
+      { ...HERE, name: 'Elm Vet', categoryId: 'vet' },
+    ]);
+    const page = await openApp(t, server, { location: HERE });
+    await (
+      await openCard(page, 'Elm Vet')
+    )
+      .getByRole('button', { name: 'Save' })
+      .click();
+    await editPlace(server, places[0], SOLD);
+    await page
+      .context()
+      .setGeolocation({ latitude: 45.68, longitude: -111.04 });
+    await page.reload();
+
+    await page
+      .getByText('Elm Vet has changed hands. Now part of Acme Partners.')
+      .waitFor();
+    await page.getByRole('button', { name: 'View' }).click();
+    await page
+      .getByRole('dialog', { name: 'Elm Vet' })
+      .getByText('since 2026')
+      .waitFor();
+    assert.equal((await waitForPin(page, 'Elm Vet', 'selected')).pin, 'vet-pe');
+    await page.reload();
+    await mapAtRest(page);
+    assert.equal(await page.getByText('changed hands').count(), 0);
+
+    await editPlace(server, places[0], { closed: true });
+    await page.reload();
+    await page.getByRole('tab', { name: 'More' }).click();
+    await page.getByRole('button', { name: /Saved places/ }).click();
+    await page.getByRole('button', { name: /Elm Vet/ }).click();
+    await page.getByText('This place was removed.').waitFor();
+  });
+
+  test(
+    'Midtown’s bought shops name their owners',
+    { skip: needsExtracts },
+    async t => {
+      const server = await startTestServer(t);
+      await importExtracts(server.db, [
+        extractPath('ny-manhattan-midtown-2025.osm.pbf'),
+      ]);
+      const page = await openApp(t, server, {
+        location: { lat: 40.754, lon: -73.984 },
+      });
+      await mapAtRest(page);
+      assert.ok(!(await drawnPlaces(page)).includes('Duane Reade'));
+      await toggle(page).click();
+
+      for (const [key, value, pin, wording] of [
+        [
+          'name_key',
+          'duane reade',
+          'pharmacy-pe',
+          /Now part of Sycamore Partners since 2025/,
+        ],
+        ['osm_id', 'node/2702937009', 'vet-pe', /Backed by\s+Warburg Pincus/],
+        [
+          'osm_id',
+          'node/5584834423',
+          'vet-chain',
+          /Now part of Mars, Incorporated since 2015/,
+        ],
+      ]) {
+        const [place] = await selectPlaces(server.db, query =>
+          query.where(key, '=', value).orderBy('serial'),
+        );
+        await lookAt(page, place, 19);
+        assert.equal((await waitForPin(page, place.name)).pin, pin);
+        const text = await (await openCard(page, place.name)).innerText();
+        assert.match(text, wording);
+        assert.match(text, /Source: \S/);
+        await close(page);
+      }
+    },
+  );
+});

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import {
+  editPlace,
+  expectAccessible,
+  lookAt,
+  mapAtRest,
+  needsBrowser,
+  openApp,
+  recordInto,
+  serveShops,
+  SOLD,
+  waitForPin,
+} from './support/index.js';
+
+const HERE = { lat: 46.8795, lon: -113.99 };
+const MILE = 1 / 69.094;
+
+const bookstore = (name, milesNorth) => ({
+  name,
+  categoryId: 'books',
+  lat: Number((HERE.lat + milesNorth * MILE).toFixed(6)),
+  lon: HERE.lon,
+});
+
+async function openBookstores(page) {
+  await page.getByRole('tab', { name: 'Top lists' }).click();
+  await page.getByRole('button', { name: 'Bookstores' }).click();
+  await page.getByRole('button', { name: /\d mi/ }).first().waitFor();
+}
+
+/** "Name 1.2 mi" for each row, top to bottom. */
+const listedRows = page =>
+  page
+    .getByRole('button', { name: /\d mi/ })
+    .evaluateAll(rows =>
+      rows
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(
+          ({ innerText }) =>
+            `${innerText.split('\n')[0]} ${innerText.match(/[\d.]+ mi/)}`,
+        ),
+    );
+
+describe('top lists', { skip: needsBrowser }, () => {
+  test('check 4: without location the list starts from the map centre and says so', async t => {
+    const { server } = await serveShops(t, [
+      bookstore('South Books', 0),
+      bookstore('North Books', 10),
+    ]);
+    const page = await openApp(t, server);
+    await lookAt(page, bookstore('', 8), 11);
+    await page.getByRole('tab', { name: 'Top lists' }).click();
+    await expectAccessible(page);
+    await openBookstores(page);
+    await page.getByText('Sorted by distance from the map center.').waitFor();
+    await page.getByRole('button', { name: 'Enable location' }).waitFor();
+    assert.deepEqual(await listedRows(page), [
+      'North Books 2.0 mi',
+      'South Books 8.0 mi',
+    ]);
+    await expectAccessible(page);
+  });
+
+  test('a shop just over the cell’s edge ranks first, and bought shops stay off', async t => {
+    const { server, places } = await serveShops(t, [
+      bookstore('Same Cell Books', -1),
+      bookstore('Next Cell Books', 0.2),
+      bookstore('Bought Books', 0),
+    ]);
+    await editPlace(server, places[2], SOLD);
+    const page = await openApp(t, server, { location: HERE });
+    await mapAtRest(page);
+    await openBookstores(page);
+    assert.deepEqual(await listedRows(page), [
+      'Next Cell Books 0.2 mi',
+      'Same Cell Books 1.0 mi',
+    ]);
+  });
+
+  test('a bookstore 90 miles off heads the list, and its row opens its card', async t => {
+    const { server } = await serveShops(t, [bookstore('Far Books', 90)]);
+    const page = await openApp(t, server, { location: HERE });
+    await mapAtRest(page);
+    await openBookstores(page);
+    assert.deepEqual(await listedRows(page), ['Far Books 90.0 mi']);
+    await page.getByRole('button', { name: /Far Books/ }).click();
+    await page.getByRole('dialog', { name: 'Far Books' }).waitFor();
+    await waitForPin(page, 'Far Books', 'selected');
+  });
+
+  test('two people in one cell send the same single request', async t => {
+    const { server } = await serveShops(t, [bookstore('Fern Books', 1)]);
+    for (const location of [HERE, { lat: 46.8411, lon: -113.9612 }]) {
+      const requests = [];
+      const page = await openApp(t, server, {
+        location,
+        prepare: recordInto(requests),
+      });
+      await mapAtRest(page);
+      requests.length = 0;
+      await openBookstores(page);
+      assert.deepEqual(
+        requests
+          .filter(url => url.search)
+          .map(url => url.pathname + url.search),
+        [
+          '/places/nearest?bbox=-114.00,46.84,-113.96,46.88&category=books&format=packed',
+        ],
+      );
+    }
+  });
+});
