@@ -88,6 +88,15 @@ eachDatabase('GET /geocode', ({ startTestServer }) => {
     assert.deepEqual(await labels('main st 78701', SEATTLE), both.toReversed());
   });
 
+  test('guesses at one word only near the map', async t => {
+    const { labels } = await startGeocoder(t);
+    assert.deepEqual(await labels('kentt', AUSTIN), [
+      'Kent Street, Austin, TX',
+    ]);
+    assert.deepEqual(await labels('kentt', SEATTLE), []);
+    assert.deepEqual(await labels('aust', SEATTLE), ['Austin, TX']);
+  });
+
   test('finds one Main Street among hundreds', async t => {
     const towns = Array.from({ length: 300 }, (_, n) => [
       '1 Main Street',

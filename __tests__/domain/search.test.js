@@ -6,6 +6,7 @@ import { boxAround, rankByDistance } from '../../domain/distance.js';
 import {
   areaCells,
   createPlaceIndex,
+  isKindOfBusiness,
   quartersOf,
   searchScope,
   splitByOwnership,
@@ -132,6 +133,12 @@ test('a kind of business lists that kind first, nearest first', () => {
     'The Anchor',
     'Squeeze',
   ]);
+});
+
+test('a kind of business is told from a name or a street', () => {
+  const isKind = text => isKindOfBusiness(town.search(text, where));
+  assert.deepEqual(['vet', 'grocery store'].map(isKind), [true, true]);
+  assert.deepEqual(['elm', 'crumb', 'zz'].map(isKind), [false, false, false]);
 });
 
 test('a speciality lists places named for it above the rest of its kind', () => {

@@ -1,11 +1,16 @@
 import { milesBetween } from '../../domain/distance.js';
 import { distinctiveWords, spellingsOf } from '../../domain/search/streets.js';
-import { matchCost } from '../../domain/search/words.js';
+import {
+  matchCost,
+  NEAR_MISS_COST,
+  PREFIX_COST,
+} from '../../domain/search/words.js';
 import { foldedWords, foldText } from '../../domain/text.js';
 import { STATE_CODES } from '../coverage/index.js';
 
 const MAX_ADDRESSES = 5;
 const NEARBY_MILES = 25;
+const MILES_PER_STEP = 2;
 
 // Small beside the cost of a prefix or a near miss, so these only break ties.
 const FAR_AWAY_COST = 4;
@@ -62,6 +67,13 @@ function toCandidate(row, cost, { house: wantedHouse, near }) {
   };
 }
 
+// Somewhere in the country a street is a little like any word: "dentsit" must
+// not bring up Denton Road. From afar, one word must be spelt well to count.
+const isFarFetched = ({ row, miles, cost }, query) =>
+  query.words.length === 1 &&
+  miles > NEARBY_MILES &&
+  cost >= (row.kind === 'street' ? PREFIX_COST : NEAR_MISS_COST);
+
 const usualSpelling = name =>
   foldedWords(name)
     .map(word => spellingsOf(word)[0])
@@ -78,11 +90,14 @@ function isSameAddress({ row: a }, { row: b }) {
   return sameTown && usualSpelling(a.name) === usualSpelling(b.name);
 }
 
-// A street is shown where it passes nearest; a town, where it is busiest.
+const stepsAway = ({ miles }) => Math.floor(miles / MILES_PER_STEP);
+
+// Towns come first, each shown where it is busiest. So is a street, among its
+// stretches that are about equally near.
 const byRank = (a, b) =>
   a.cost - b.cost ||
   (a.row.kind === 'street') - (b.row.kind === 'street') ||
-  (a.row.kind === 'street' ? a.miles - b.miles : 0) ||
+  (a.row.kind === 'street' ? stepsAway(a) - stepsAway(b) : 0) ||
   b.row.place_count - a.row.place_count;
 
 /** The best distinct addresses for `{ words, house, near }` among the rows. */
@@ -92,7 +107,9 @@ export function rankAddresses(rows, query) {
     const label = labelOf(row);
     if (!costs.has(label)) costs.set(label, wordsCost(query.words, row));
     const cost = costs.get(label);
-    return cost < Infinity ? [toCandidate(row, cost, query)] : [];
+    if (cost === Infinity) return [];
+    const candidate = toCandidate(row, cost, query);
+    return isFarFetched(candidate, query) ? [] : [candidate];
   });
 
   const best = [];

@@ -1,4 +1,4 @@
 export { areaCells, quartersOf, searchScope } from './area.js';
 export { createPlaceIndex } from './placeIndex.js';
-export { splitByOwnership } from './ranking.js';
+export { isKindOfBusiness, splitByOwnership } from './ranking.js';
 export { MAX_QUERY_LENGTH, parseQuery } from './words.js';

@@ -119,9 +119,7 @@ export function matchPlaces(query, { vocabulary, phraseCount, slotCount }) {
     if (streets.length > 0) {
       // The query is read strictly: "k st" is not Circle K, a "st"ore.
       creditNames(onlyExact(matches), position);
-      for (const street of streets) {
-        credit(street.slots, FIELDS.street.wholeCost, position);
-      }
+      for (const street of streets) credit(street.slots, NAME_COST, position);
     } else {
       creditNames(matches, position);
       costsOfPhrases(matches, position, hits).forEach((cost, members) =>

@@ -1,6 +1,7 @@
 import { boxContains, splitAtAntimeridian } from '../cells.js';
 import { milesBetween } from '../distance.js';
 import { isFlagged } from '../statuses.js';
+import { FIELDS } from './fields.js';
 
 const MAX_RESULTS = 50;
 
@@ -67,3 +68,7 @@ export function splitByOwnership(rows, showsFlagged) {
     flagged: rows.filter(isSetApart),
   };
 }
+
+/** Whether the query that gave these rows was just a kind of business. */
+export const isKindOfBusiness = rows =>
+  rows[0]?.cost === FIELDS.category.wholeCost;

@@ -10,8 +10,8 @@ export const MIN_SIMILARITY = 0.3;
 // What a match costs; a result's costs are added up and the lowest ranks first.
 // The gaps leave room for callers to add a little for where the word was found.
 export const EXACT_COST = 0;
-const PREFIX_COST = 100;
-const NEAR_MISS_COST = 1000;
+export const PREFIX_COST = 100;
+export const NEAR_MISS_COST = 1000;
 
 const nearMissCost = similarity =>
   NEAR_MISS_COST + Math.round((1 - similarity) * 10);

@@ -1,4 +1,4 @@
-import { splitByOwnership } from '../../../domain/search';
+import { isKindOfBusiness, splitByOwnership } from '../../../domain/search';
 
 const ROWS_ON_SCREEN = 2;
 
@@ -26,7 +26,8 @@ export function resultItems({ rows, addresses, showsFlagged }) {
   }));
   return [
     ...buriedBestMatch({ main, flagged }),
-    ...section('Addresses', addressItems),
+    // Whoever types "vet" wants vets, not Veterans Boulevard.
+    ...section('Addresses', isKindOfBusiness(rows) ? [] : addressItems),
     ...section('Places', placeItems(main)),
     ...section('Chains & PE', placeItems(flagged)),
   ];
