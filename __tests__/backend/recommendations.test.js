@@ -165,7 +165,9 @@ eachDatabase('recommendations', ({ startTestServer }) => {
     ]) {
       assert.equal((await pick(places[0], fields)).status, 400);
     }
-    const unknown = await review('POST', '/admin/categories/nope', {});
+    const unknown = await review('POST', '/admin/categories/nope', {
+      recommendationsReady: true,
+    });
     assert.equal(unknown.status, 404);
 
     for (const [method, path] of [

@@ -96,8 +96,8 @@ export function recommendationsRoutes(context) {
 
   router.post('/admin/categories/:id', reviewersOnly, async (req, res) => {
     const { id } = req.params;
-    if (!categoryById(id)) throw noSuch('category');
     const { recommendationsReady } = parseInput(readinessSchema, req.body);
+    if (!categoryById(id)) throw noSuch('category');
     await writeTransaction(db, trx =>
       setCategoryReady(trx, id, recommendationsReady, now()),
     );
