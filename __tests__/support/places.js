@@ -1,4 +1,7 @@
-import { revise } from '../../backend/places/index.js';
+import assert from 'node:assert/strict';
+import { writeTransaction } from '../../backend/db/index.js';
+import { reviewPlace, revise } from '../../backend/places/index.js';
+import { unpackPlaces } from '../../domain/packed.js';
 
 let lastNode = 0;
 
@@ -34,3 +37,40 @@ export const seedPlaces = (db, factsList) =>
     );
     return entries.map(entry => entry.record);
   });
+
+/** A reviewer's edit, without the report. Gives the record after it. */
+export const editPlace = (db, placeId, edit) =>
+  writeTransaction(
+    db,
+    async trx => (await reviewPlace(trx, placeId, edit)).after,
+  );
+
+export const byId = places => places.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+
+/** The clusters' counts added up, as `[independent, chain, privateEquity]`. */
+export const clusterTotals = clusters =>
+  ['independent', 'chain', 'privateEquity'].map(field =>
+    clusters.reduce((total, cluster) => total + cluster[field], 0),
+  );
+
+export const placeTotals = places =>
+  ['independent', 'chain', 'private_equity'].map(
+    status =>
+      places.filter(place => place.ownershipStatus.startsWith(status)).length,
+  );
+
+/** Checks that records, packed cells and counts agree. Gives the records. */
+export async function consistentPlaces({ request }) {
+  const get = async path =>
+    (await request('GET', `${path}bbox=-180,-90,180,90`)).body;
+  const places = byId((await get('/places?')).places);
+  assert.deepEqual(
+    byId(unpackPlaces(await get('/places?format=packed&'))),
+    places,
+  );
+  assert.deepEqual(
+    clusterTotals((await get('/clusters?')).clusters),
+    placeTotals(places),
+  );
+  return places;
+}

@@ -1,9 +1,10 @@
-import { cellAt, cellBox, cellsCovering } from '../../domain/cells.js';
+import { cellBox, cellsCovering } from '../../domain/cells.js';
 import { boxAround, milesBetween } from '../../domain/distance.js';
 import { clustersInBox, sizeOfCluster } from './clusters.js';
 import { placesInBox } from './queries.js';
 
 const WORLD = [-180, -90, 180, 90];
+const LABEL_MILES = 0.5;
 
 // Each step looks at finer clusters around the last choice. At the end it takes
 // the busiest, so that people land in a town's centre and not on its last farm.
@@ -57,6 +58,6 @@ export async function nearestArea(db, [west, south, east, north]) {
       step.isNearest ? nearness : sizeOfCluster,
     );
   }
-  const places = await placesInBox(db, cellBox(cellAt(choice)));
+  const places = await placesInBox(db, boxAround(choice, LABEL_MILES));
   return { lat: choice.lat, lon: choice.lon, label: commonestLabel(places) };
 }

@@ -17,6 +17,7 @@ import {
   readEntries,
   readReviews,
 } from './entries.js';
+import { createLookupIndexes } from './lookupIndexes.js';
 import { readState, takeSerials, updateState } from './state.js';
 
 const BATCH_SIZE = 5000;
@@ -41,7 +42,10 @@ async function replacePlaces(trx, generation, rows) {
 
 class Revision {
   #stamp;
+  #indexing;
   #changedCells = new Set();
+  #savedCount = 0;
+  #nextStatisticsAt = BATCH_SIZE;
 
   constructor(db, state) {
     this.db = db;
@@ -56,8 +60,15 @@ class Revision {
 
   newSerials = count => this.write(trx => takeSerials(trx, count));
 
-  entries = (narrow = query => query) =>
-    readEntries(this.db, this.generation, narrow);
+  entries = async (narrow = query => query) => {
+    await this.#ensureLookupIndexes();
+    return readEntries(this.db, this.generation, narrow);
+  };
+
+  async #ensureLookupIndexes() {
+    if (this.generation === 1)
+      await (this.#indexing ??= createLookupIndexes(this));
+  }
 
   async *scan() {
     for (let last = 0; ;) {
@@ -92,7 +103,16 @@ class Revision {
       );
       for (const cell of cells) this.#changedCells.add(cell);
     }
+    await this.#keepPlannerInformed(entries.length);
   };
+
+  /** A planner that has not seen the staged rows would take them for none. */
+  async #keepPlannerInformed(count) {
+    this.#savedCount += count;
+    if (this.#savedCount < this.#nextStatisticsAt) return;
+    this.#nextStatisticsAt = 4 * this.#savedCount;
+    await engineOf(this.db).refreshStatistics(this.db, 'places');
+  }
 
   /** Reviews made while staging went to the live rows, so the staged ones may lack them. */
   async #replayReviews(trx) {
@@ -118,6 +138,7 @@ class Revision {
 
   async goLive(lock) {
     await rebuildCells(this, this.#changedCells);
+    await this.#ensureLookupIndexes();
     await writeTransaction(this.db, async trx => {
       await lock.assertHeld();
       await this.#replayReviews(trx);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { addVersionColumns, bytesType } from '../index.js';
 
 const required = column => column.notNull();
@@ -51,11 +50,7 @@ async function createPlaces(db) {
   await index('serial', ['serial', 'born']).unique().execute();
   await index('cell', ['cell']).execute();
   await index('category', ['category_id', 'cell']).execute();
-  for (const column of ['osm_id', 'name_key', 'phone', 'domain', 'zip']) {
-    await index(column, [column])
-      .where(sql.ref(column), 'is not', null)
-      .execute();
-  }
+  // The indexes for matching are made later, in places/lookupIndexes.js.
 }
 
 async function createReviews(db) {

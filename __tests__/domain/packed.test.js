@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { packPlaces, unpackPlaces } from '../../domain/packed.js';
+import { OWNERSHIP_STATUSES } from '../../domain/statuses.js';
+
+// Few distinct values, so that repeats and near misses come up often.
+const text = fc.oneof(
+  fc.constantFrom('', '0', '1', 'Fern', '12 Oak Street', '12 ', 'node/1'),
+  fc.string({ unit: 'grapheme', maxLength: 6 }),
+);
+const orNull = arbitrary => fc.option(arbitrary, { freq: 3 });
+const degrees = limit =>
+  fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map(micro => micro / 1e6);
+const url = fc.constantFrom(
+  'https://www.fern.example/fern',
+  'https://www.openstreetmap.org/node/1',
+  'fern',
+);
+const plain = fields => fc.record(fields, { noNullPrototype: true });
+const list = item => fc.array(item, { maxLength: 2 });
+
+const place = plain({
+  id: fc.uuid(),
+  osmId: orNull(fc.constantFrom('node/1', 'way/12345678901', 'relation/-4')),
+  name: text,
+  categoryId: text,
+  lat: degrees(90),
+  lon: degrees(180),
+  street: orNull(text),
+  city: orNull(text),
+  state: orNull(text),
+  zip: orNull(text),
+  phone: orNull(text),
+  otherPhones: list(text),
+  website: orNull(fc.oneof(url, text)),
+  openingHours: orNull(text),
+  keywords: list(text),
+  ownershipStatus: fc.constantFrom(...OWNERSHIP_STATUSES),
+  ownerName: orNull(text),
+  ownerVia: orNull(text),
+  ownerStake: orNull(text),
+  ownershipChangedAt: orNull(text),
+  ownershipChangedPrecision: orNull(text),
+  ownershipScope: orNull(text),
+  brandName: orNull(text),
+  localBanner: orNull(plain({ name: text, kind: text })),
+  sources: list(
+    plain({
+      sourceType: text,
+      sourceName: text,
+      url: orNull(url),
+      retrievedAt: orNull(text),
+    }),
+  ),
+  updatedAt: text,
+});
+
+const overTheWire = body => JSON.parse(JSON.stringify(body));
+
+test('unpacking gives back exactly the records that were packed', () => {
+  fc.assert(
+    fc.property(fc.array(place), places => {
+      assert.deepEqual(unpackPlaces(overTheWire(packPlaces(places))), places);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('packed bodies can be joined without being opened', () => {
+  fc.assert(
+    fc.property(fc.array(fc.array(place), { maxLength: 3 }), lists => {
+      const joined = overTheWire(lists.flatMap(packPlaces));
+      assert.deepEqual(unpackPlaces(joined), lists.flat());
+    }),
+    { seed: 2, numRuns: 50 },
+  );
+});

@@ -1,0 +1,17 @@
+// A program for tests to kill: it stages a change to every place, then waits.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openDatabase } from '../../backend/db/index.js';
+import { revise } from '../../backend/places/index.js';
+import { readSettings } from '../../backend/settings.js';
+
+const db = await openDatabase(readSettings(process.env));
+await revise(db, async revision => {
+  const entries = await revision.entries();
+  const serial = await revision.newSerials(1);
+  await revision.save([
+    ...entries.map(entry => ({ ...entry, removed: true })),
+    { ...entries[0], serial },
+  ]);
+  console.log('staged');
+  await sleep(60_000);
+});
