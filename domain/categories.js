@@ -27,3 +27,7 @@ export const CATEGORIES = [...food, ...care, ...shops, ...services].map(
 const BY_ID = new Map(CATEGORIES.map(category => [category.id, category]));
 
 export const categoryById = id => BY_ID.get(id);
+
+/** A newer server may know categories that this build of the app does not. */
+export const categoryOf = place =>
+  BY_ID.get(place.categoryId) ?? BY_ID.get('other');

@@ -124,6 +124,7 @@ describe('shops that are not flagged', () => {
       'auto_sales',
       { tags: { 'brand:wikidata': 'Q36008' } },
     ],
+    ['A Plus Store', 'convenience'],
     ['Pizza', 'fast_food'],
     ['City Vet', 'vet'],
     ['Aspen Dental Arts', 'dentist'],

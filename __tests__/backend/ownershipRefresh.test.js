@@ -1,11 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { importExtracts } from '../../backend/importer/index.js';
 import {
   applyUpdatedFacts,
   refreshOwnership,
 } from '../../backend/ownership/index.js';
-import { findPlace, findPlaces, revise } from '../../backend/places/index.js';
-import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
+import {
+  findPlace,
+  findPlaces,
+  placesInBox,
+  revise,
+} from '../../backend/places/index.js';
+import {
+  eachDatabase,
+  extractPath,
+  makeFacts,
+  needsExtracts,
+  openTestDatabase as openSqlite,
+  seedPlaces,
+} from '../support/index.js';
 
 const shops = (count, facts) =>
   Array.from({ length: count }, (_, index) => makeFacts(facts(index)));
@@ -84,3 +97,38 @@ eachDatabase('evidence that spans places', ({ openTestDatabase }) => {
     assert.deepEqual(await findPlace(db, other.id), other);
   });
 });
+
+test(
+  'Midtown’s vets and pharmacies get their owners',
+  { skip: needsExtracts },
+  async t => {
+    const { db } = await openSqlite(t);
+    await importExtracts(db, [
+      extractPath('ny-manhattan-midtown-2025.osm.pbf'),
+    ]);
+    const places = await placesInBox(db, [-74.04, 40.72, -73.96, 40.8]);
+    const ownersOf = wanted => [
+      ...new Set(
+        places
+          .filter(wanted)
+          .map(place => `${place.ownershipStatus}: ${place.ownerName}`),
+      ),
+    ];
+    assert.deepEqual(
+      ownersOf(place => place.osmId === 'node/2702937009'),
+      ['private_equity: Warburg Pincus'],
+    );
+    assert.deepEqual(
+      ownersOf(place => place.osmId === 'node/5584834423'),
+      ['chain: Mars, Incorporated'],
+    );
+    assert.deepEqual(
+      ownersOf(place => place.name === 'Duane Reade'),
+      ['private_equity: Sycamore Partners'],
+    );
+    assert.deepEqual(
+      ownersOf(place => place.name === 'Bierhaus NYC'),
+      ['independent_unverified: null'],
+    );
+  },
+);

@@ -14,6 +14,7 @@ const SPELLINGS = {
     `\uFEFF${PLAIN.replaceAll('\n', '\r\n')}`,
   ),
   'bare carriage returns': PLAIN.replaceAll('\n', '\r'),
+  'spaces after commas': PLAIN.replace(',"', ', "'),
   semicolons:
     'name;owner;status;zip;since\nCafé Elm;Acme, LP;Private Equity;2139;3/1/2021',
   'quoted semicolons':

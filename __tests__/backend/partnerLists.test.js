@@ -149,7 +149,7 @@ eachDatabase('partner lists', ({ openTestDatabase }) => {
     });
     const { ambiguous } = await importRows(db, [{ phone: '2125550101' }]);
     assert.deepEqual(
-      ambiguous.map(row => [row.line, row.places.length]),
+      ambiguous.map(row => [row.line, row.count]),
       [[2, 2]],
     );
     assert.deepEqual(
@@ -162,6 +162,26 @@ eachDatabase('partner lists', ({ openTestDatabase }) => {
       [await statusOf(db, first), await statusOf(db, second)],
       [UNVERIFIED, 'private_equity'],
     );
+  });
+
+  test('branches with one name, number and website are told apart by street', async t => {
+    const branches = Array.from({ length: 60 }, (_, index) => ({
+      ...ELM,
+      osmId: `node/${index}`,
+      street: `${index + 1} Oak Ave`,
+    }));
+    const [db, , second] = await withPlaces(t, ...branches);
+    const shared = { phone: ELM.phone, website: ELM.website };
+    const summary = await importRows(db, [
+      { ...shared, street: '2 Oak Avenue' },
+      shared,
+      { ...shared, street: '5 Fir St' },
+    ]);
+    assert.deepEqual(
+      [summary.matched, summary.ambiguous[0].count, summary.unmatched[0].line],
+      [1, 60, 4],
+    );
+    assert.equal(await statusOf(db, second), 'private_equity');
   });
 
   test('a source is replaced alone, and losing over a fifth needs force', async t => {

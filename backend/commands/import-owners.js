@@ -1,17 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { UserError } from '../errors.js';
 import { importPartnerList } from '../partners/index.js';
 
 const MAX_MEGABYTES = 50;
-const PLACES_NAMED = 3;
 
 async function readListFile(file) {
-  // npm runs scripts in the project's folder, not in the one the user is in.
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
   try {
-    if ((await stat(path)).size <= MAX_MEGABYTES * 1e6)
-      return await readFile(path);
+    if ((await stat(file)).size <= MAX_MEGABYTES * 1e6)
+      return await readFile(file);
   } catch (error) {
     throw new UserError(`Cannot read ${file} (${error.code}).`);
   }
@@ -20,16 +16,17 @@ async function readListFile(file) {
   );
 }
 
-function describePlaces(places) {
-  const more = places.length - PLACES_NAMED;
-  return `could be ${places.slice(0, PLACES_NAMED).join(' or ')}${more > 0 ? `, or ${more} more` : ''}`;
+function describePlaces({ count, places }) {
+  const more =
+    count > places.length ? `, or ${count - places.length} more` : '';
+  return `could be ${places.map(place => `"${place}"`).join(' or ')}${more}`;
 }
 
 function printSection(title, rows) {
   if (rows.length === 0) return;
   const lines = rows.map(
-    ({ line, name, reason, places }) =>
-      `  line ${line}: ${name}: ${reason ?? describePlaces(places)}`,
+    row =>
+      `  line ${row.line}: ${row.name}: ${row.reason ?? describePlaces(row)}`,
   );
   console.log(`${title}:\n${lines.join('\n')}`);
 }
@@ -51,8 +48,8 @@ export function register(program, withDatabase) {
       'replace the list even if over a fifth of its rows are gone',
     )
     .action(async (file, { source, force }) => {
-      const text = await readListFile(file);
       await withDatabase(async ({ db }) => {
+        const text = await readListFile(file);
         const { rows, replaced, matched, unmatched, ambiguous, unreadable } =
           await importPartnerList(db, { text, source, force });
         printSection('Unmatched, and tried again after each import', unmatched);

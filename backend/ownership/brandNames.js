@@ -96,9 +96,7 @@ function strengthAsWritten({ strength, words: listed }, written) {
   if (listed.length > 1) return Math.min(strength, STRENGTH.distinct);
   // "Michael" is not "Michaels", and "City Vet" is not "CityVet".
   const isOtherName =
-    written.length === 1
-      ? strength === STRENGTH.plain
-      : written.every(isGenericWord);
+    strength === STRENGTH.plain || written.every(isGenericWord);
   return isOtherName ? STRENGTH.common : STRENGTH.plain;
 }
 

@@ -6,6 +6,7 @@ import { insertRows, retireRows, storedRows } from './queries.js';
 import { readList } from './readList.js';
 
 const MAX_SOURCE_LENGTH = 100;
+const PLACES_NAMED = 3;
 const MOST_ROWS_LOST = 1 / 5;
 
 const locationKey = ({
@@ -76,7 +77,8 @@ function summarise(matches) {
     ambiguous: having(count => count > 1).map(({ row, places }) => ({
       line: row.line,
       name: row.name,
-      places: places.map(place => place.label),
+      count: places.length,
+      places: places.slice(0, PLACES_NAMED).map(place => place.label),
     })),
   };
 }

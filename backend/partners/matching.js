@@ -19,6 +19,9 @@ const ELSEWHERE_METRES = 1000;
 // Wider than SAME_SPOT_METRES at every US latitude, so nine squares hold a spot.
 const GRID_DEGREES = 0.005;
 const UNIT = /(,|\s#|\s(suite|ste|unit|apt|floor|fl|bldg)\b).*$/i;
+// A number or website that more places share tells none of them apart, and
+// comparing each row with them all would take rows times places steps.
+const isCrowd = places => places.length > 50;
 const FIRM_EVIDENCE = ['osmId', 'phone', 'street', 'position'];
 
 /** The words that tell one shop from another of its trade. */
@@ -128,17 +131,23 @@ function evidenceFor(row, place) {
   return sameName || isRenamed || namesAreAlike(row, place) ? evidence : [];
 }
 
-function gridKey({ lat, lon }, north = 0, east = 0) {
-  return `grid ${Math.floor(lat / GRID_DEGREES) + north} ${Math.floor(lon / GRID_DEGREES) + east}`;
+/** Keys for a spot: its street address, and its name in the grid squares around. */
+function spotKeys({ street, lat, lon, nameKey, telling }, steps) {
+  const keys = street ? [`street ${street.key}`] : [];
+  for (const north of lat === null ? [] : steps) {
+    for (const east of steps) {
+      const square = `${Math.floor(lat / GRID_DEGREES) + north} ${Math.floor(lon / GRID_DEGREES) + east}`;
+      keys.push(...[nameKey, ...telling].map(word => `grid ${square} ${word}`));
+    }
+  }
+  return keys;
 }
 
-function lookupKeys(location) {
-  const { osmId, phones, street, domain, zip, city, nameKey, telling } =
-    location;
+/** Keys that all the branches of a chain may share. */
+function widerKeys({ osmId, phones, domain, zip, city, nameKey, telling }) {
   return [
     osmId,
     ...phones,
-    street && `street ${street.key}`,
     domain && `domain ${domain} ${telling.join(' ') || nameKey}`,
     zip && `zip ${zip} ${nameKey}`,
     city && `city ${city} ${nameKey}`,
@@ -170,24 +179,24 @@ function strongest(candidates) {
 export function createMatcher(places) {
   const index = new Map();
   for (const place of places) {
-    for (const key of [...lookupKeys(place), gridKey(place)]) {
+    for (const key of new Set([...spotKeys(place, [0]), ...widerKeys(place)])) {
       if (!index.has(key)) index.set(key, []);
       index.get(key).push(place);
     }
   }
+  const lookUp = keys => keys.map(key => index.get(key) ?? []);
+
   return row => {
-    const around =
-      row.lat === null
-        ? []
-        : [-1, 0, 1].flatMap(north =>
-            [-1, 0, 1].map(east => gridKey(row, north, east)),
-          );
-    const nearby = new Set(
-      [...lookupKeys(row), ...around].flatMap(key => index.get(key) ?? []),
-    );
-    const candidates = [...nearby]
+    const atSpot = lookUp(spotKeys(row, [-1, 0, 1]));
+    const wider = lookUp(widerKeys(row));
+    const candidates = [
+      ...new Set([...atSpot, ...wider.filter(found => !isCrowd(found))].flat()),
+    ]
       .map(place => ({ place, evidence: evidenceFor(row, place) }))
       .filter(({ evidence }) => evidence.length > 0);
-    return strongest(candidates).map(({ place }) => place);
+    if (candidates.length > 0)
+      return strongest(candidates).map(({ place }) => place);
+    const saysWhere = row.street || row.zip || row.lat !== null;
+    return (!saysWhere && wider.find(isCrowd)) || [];
   };
 }

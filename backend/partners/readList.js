@@ -42,12 +42,15 @@ const COLUMN_BY_HEADING = new Map(
 );
 const NO_VALUE = /^(n\/a|unknown|none|null|[-–—?])$/i;
 const UNREADABLE_TEXT = /[\0\uFFFD]/;
-const CSV_OPTIONS = {
+const csvOptions = delimiter => ({
+  delimiter,
+  // Lets a quote follow a space. With tabs it would swallow empty cells.
+  ltrim: delimiter !== '\t',
   bom: true,
   relax_column_count: true,
   relax_quotes: true,
   record_delimiter: ['\r\n', '\n', '\r'],
-};
+});
 
 const columnOf = heading =>
   COLUMN_BY_HEADING.get(foldText(heading).replaceAll(' ', ''));
@@ -59,8 +62,7 @@ const isHeader = cells =>
 function findDelimiter(text) {
   const delimiter = DELIMITERS.find(candidate =>
     parse(text, {
-      ...CSV_OPTIONS,
-      delimiter: candidate,
+      ...csvOptions(candidate),
       to: LINES_BEFORE_HEADER,
       skip_records_with_error: true,
     }).some(isHeader),
@@ -88,8 +90,7 @@ function readRecords(text) {
   }
   try {
     parse(text, {
-      ...CSV_OPTIONS,
-      delimiter: findDelimiter(text),
+      ...csvOptions(findDelimiter(text)),
       on_record: keep,
     });
   } catch (error) {
