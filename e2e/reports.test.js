@@ -168,7 +168,7 @@ describe('reports in the app', { skip: needsBrowser }, () => {
 
   it('needs a pin that the user placed for a missing place', async t => {
     const { server, shop, page } = await setUp(t);
-    await button(page, 'Search').click();
+    await page.getByRole('button', { name: /^Search/ }).click();
     await page.getByRole('textbox').fill('Zyx Quilts');
     await page.getByRole('button', { name: /missing place/ }).click();
     await input(page, 'Suggested correction').fill('Zyx Quilts, a quilt shop');

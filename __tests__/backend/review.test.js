@@ -128,6 +128,7 @@ eachDatabase('review', ({ startTestServer }) => {
       [id, { categoryId: 'spaceport' }, 400],
       [id, { website: 'javascript:alert(1)' }, 400],
       [id, { phone: '555' }, 400],
+      [id, { ownerName: 'An owner with no status' }, 400],
       [id, { owner: 'A misspelt field' }, 400],
       [missingId, { name: 'No category' }, 400],
       [randomUUID(), {}, 404],

@@ -1,4 +1,5 @@
 import { isFlagged } from '../../domain/statuses.js';
+import { UserError } from '../errors.js';
 
 const DETAIL_FIELDS = [
   'name',
@@ -69,6 +70,10 @@ export function changedOwnership(current, edits) {
       ownerName,
       ...changeDate(keepsDate ? current : edits),
     };
+  } else if (edits.ownerName || edits.ownershipChangedAt) {
+    throw new UserError(
+      'An owner or a date needs a known ownership status. Choose one.',
+    );
   }
   return differing(OWNERSHIP_FIELDS, current, next).length > 0 ? next : null;
 }

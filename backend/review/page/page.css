@@ -104,7 +104,7 @@ form,
 }
 
 .card {
-  margin-top: 16px;
+  margin-block: 16px;
   padding: 18px;
   border: 1px solid var(--hairline);
   border-radius: 16px;
@@ -143,7 +143,7 @@ form,
   gap: 24px;
 }
 .fields {
-  --least: 230px;
+  --least: 290px;
 }
 .field {
   display: grid;

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '../../../domain/categories.js';
+import { STATUS_LABELS } from '../../../domain/ownershipWording.js';
 import { isFlagged } from '../../../domain/statuses.js';
 import { el, field } from './dom.js';
 
@@ -25,12 +26,7 @@ const CHOICES = {
       ({ id, label }) => [id, label],
     ),
   ),
-  ownershipStatus: {
-    independent: 'Independent, confirmed',
-    independent_unverified: 'Independent, as far as we know',
-    chain: 'Chain',
-    private_equity: 'Private equity',
-  },
+  ownershipStatus: STATUS_LABELS,
 };
 
 const INPUT_PROPS = {

@@ -22,7 +22,8 @@ export function ReportCard({ report }) {
         <View style={styles.titles}>
           <Text variant="strong">{report.placeName ?? 'New place'}</Text>
           <Text variant="small" tone="secondaryText">
-            {ISSUE_LABELS[report.issueType]} · {sentOn}
+            {ISSUE_LABELS[report.issueType]} ·{' '}
+            {sentOn.replaceAll(' ', '\u00a0')}
           </Text>
         </View>
         <StatusPill label={report.status} tone={tone} />

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { errorMessage } from '../../../api/client';
 import { EmptyState, Notice, Screen, SkeletonRows } from '../../../components';
@@ -8,8 +7,6 @@ import { GUTTER } from '../../../theme';
 import { useSession } from '../../auth';
 import { myReportsQuery } from '../api/reports';
 import { ReportCard } from '../components/ReportCard';
-
-const Gap = () => <View style={styles.gap} />;
 
 export function MyReportsScreen({ navigation }) {
   const { bottom } = useSafeAreaInsets();
@@ -60,25 +57,23 @@ export function MyReportsScreen({ navigation }) {
           style={styles.notice}
         />
       )}
-      <FlashList
+      <FlatList
         tabIndex={0}
         data={data}
         keyExtractor={report => report.id}
         renderItem={({ item }) => <ReportCard report={item} />}
-        ItemSeparatorComponent={Gap}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefetching}
         onRefresh={refetch}
-        contentContainerStyle={{
-          padding: GUTTER,
-          paddingBottom: bottom + GUTTER,
-        }}
+        contentContainerStyle={[
+          styles.list,
+          { paddingBottom: bottom + GUTTER },
+        ]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  gap: { height: 10 },
+  list: { padding: GUTTER, gap: 10 },
   notice: { margin: GUTTER, marginBottom: 0 },
 });
