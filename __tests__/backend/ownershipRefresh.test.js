@@ -92,6 +92,10 @@ eachDatabase('evidence that spans places', ({ openTestDatabase }) => {
       .execute();
     assert.equal((await findPlace(db, bond.id)).ownerName, 'Earlier Capital');
 
+    const warn = t.mock.method(console, 'warn', () => {});
+    await revise(db, () => applyUpdatedFacts(db));
+    assert.equal(warn.mock.callCount(), 1);
+
     await applyUpdatedFacts(db);
     assert.equal((await findPlace(db, bond.id)).ownerName, 'Warburg Pincus');
     assert.deepEqual(await findPlace(db, other.id), other);

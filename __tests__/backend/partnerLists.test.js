@@ -141,6 +141,18 @@ eachDatabase('partner lists', ({ openTestDatabase }) => {
     assert.equal(await statusOf(db, elm), UNVERIFIED);
   });
 
+  test('a vet’s row passes over a doctor of the same name next door', async t => {
+    const [db] = await withPlaces(t, {
+      ...ELM,
+      name: 'Elm Clinic',
+      categoryId: 'doctor',
+    });
+    const { matched } = await importRows(db, [
+      { name: 'Elm Animal Clinic', lat: ELM.lat, lon: ELM.lon },
+    ]);
+    assert.equal(matched, 0);
+  });
+
   test('a row that fits two places flags neither, until it says which', async t => {
     const [db, first, second] = await withPlaces(t, ELM, {
       ...ELM,

@@ -75,7 +75,7 @@ function withoutTrade(name) {
  * words of all its `names`, the categories it `fits`, maybe `areas`, and
  * `ownership` if it is researched.
  */
-export function buildBrandIndex(shipped) {
+function buildBrandIndex(shipped) {
   const dictionary = loadDictionary();
   const commonNames = new Set(shipped.commonNames.map(exactKey));
   const borrowedNames = new Set(shipped.borrowedNames.map(exactKey));

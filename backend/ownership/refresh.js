@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { retire, visibleAt } from '../db/index.js';
+import { UserError } from '../errors.js';
 import { relinkPartnerRows } from '../partners/index.js';
 import { revise } from '../places/index.js';
 import { decideOwnership } from './decide.js';
@@ -55,6 +56,14 @@ export async function refreshOwnership(revision) {
 /** Decides stored places again if the shipped facts have changed since. */
 export async function applyUpdatedFacts(db) {
   const applied = await appliedFingerprint(db);
-  if (applied && applied !== factsFingerprint())
+  if (!applied || applied === factsFingerprint()) return;
+  try {
     await revise(db, refreshOwnership);
+  } catch (error) {
+    // Another process holds the lock, which is no reason not to serve.
+    if (!(error instanceof UserError)) throw error;
+    console.warn(
+      `Updated ownership facts wait for the next start or import. ${error.message}`,
+    );
+  }
 }

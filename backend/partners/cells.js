@@ -100,9 +100,8 @@ export function readState(text) {
 }
 
 export function readDegrees(text, limit) {
-  const degrees = /^[-+]?\d+([.,]\d+)?$/.test(text)
-    ? Number(text.replace(',', '.'))
-    : NaN;
+  const plain = text.replace(',', '.').replace('−', '-');
+  const degrees = /^[-+]?\d+(\.\d+)?$/.test(plain) ? Number(plain) : NaN;
   if (Math.abs(degrees) <= limit) return degrees;
   throw new CellError('lat and lon must both be given, in decimal degrees');
 }

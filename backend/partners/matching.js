@@ -30,6 +30,14 @@ export const tellingWords = name =>
     .filter(word => !isGenericWord(word) && !/^\d{3,}$/.test(word))
     .map(word => spellingsOf(singular(word))[0]);
 
+/** "Animal Clinic" says vet twice and doctor once, so it is a vet. */
+function likeliestTrades(name) {
+  const named = nameWords(name).flatMap(word => [...new Set(tradesOf(word))]);
+  const votes = id => named.filter(other => other === id).length;
+  const most = Math.max(...named.map(votes));
+  return named.filter(id => votes(id) === most);
+}
+
 function readStreet(address) {
   const { house, street } = splitHouseNumber(address ?? '');
   if (!house) return null;
@@ -59,7 +67,7 @@ export function describe({
   return {
     nameKey: nameWords(name).join(''),
     telling: tellingWords(name),
-    trades: nameWords(name).flatMap(tradesOf),
+    trades: likeliestTrades(name),
     street: readStreet(street),
     city: city ? foldText(city) : null,
     zip: zip?.slice(0, 5) ?? null,
