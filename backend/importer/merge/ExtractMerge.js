@@ -1,16 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
+import { boxContains } from '../../../domain/cells.js';
 import { removeBasemap, saveBasemap } from '../../basemap/index.js';
 import { isOneOf } from '../../db/index.js';
 import { hasPlaces } from '../../places/index.js';
-import { osmIdOfKey } from '../read/elements.js';
+import { isEditorsId, osmIdOfKey } from '../read/elements.js';
 import { Spool } from '../scratch.js';
-import { isNewer, loadImports, recordImport, serialsOf } from './history.js';
+import {
+  isMostOf,
+  isNewer,
+  latestDataTime,
+  loadImports,
+  recordImport,
+  serialsOf,
+} from './history.js';
 import { Matcher } from './Matcher.js';
 import { isWithinReach, Reach } from './Reach.js';
 import { SerialSet } from './SerialSet.js';
 
 const BATCH_SIZE = 5000;
-const SUPERSEDING_SHARE = 4 / 5;
 
 function serialSetOf(imports, lists) {
   const set = new SerialSet();
@@ -34,6 +41,8 @@ export class ExtractMerge {
   #imports;
   #newerImports;
   #settledByNewer;
+  #closedByNewer;
+  #countKnownGone = 0;
   #reach = new Reach();
   #held = new SerialSet();
   #carried = new SerialSet();
@@ -53,15 +62,14 @@ export class ExtractMerge {
       isNewer(earlier, this.#extract.dataTime),
     );
     this.#settledByNewer = serialSetOf(this.#newerImports, ['held', 'dropped']);
+    this.#closedByNewer = new Set(
+      this.#newerImports.flatMap(newer => newer.closed),
+    );
 
     const outdating = await this.#storePlaces(progress);
     await this.#remove(await this.#entriesWith('serial', this.#formerTenants));
-    await this.#remove(
-      await this.#entriesWith(
-        'osm_id',
-        this.#extract.findings.closedKeys().map(osmIdOfKey),
-      ),
-    );
+    const closed = this.#extract.findings.closedKeys().map(osmIdOfKey);
+    await this.#removeClosed(closed);
     const superseded = this.#imports.filter(earlier =>
       this.#supersedes(earlier),
     );
@@ -71,13 +79,14 @@ export class ExtractMerge {
       held: this.#held,
       carried: this.#carried,
       dropped: this.#dropped,
+      closed: closed.filter(osmId => !isEditorsId(osmId)),
       reach: this.#reach.of(this.#extract),
       basemaps: await this.#storeBasemap(superseded, outdating),
     };
-    const { name, dataTime } = this.#extract;
+    const dataTime = this.#extract.dataTime ?? latestDataTime(superseded);
     await recordImport(
       this.#revision,
-      { id: this.#id, name, dataTime, serials },
+      { id: this.#id, name: this.#extract.name, dataTime, serials },
       superseded,
     );
     return this.counts;
@@ -105,8 +114,9 @@ export class ExtractMerge {
       }
 
       // A shop that a newer file of the same area lacks has closed since.
-      const outdating = this.#newerImports.filter(
-        newer => this.#countHeld(newer) >= total * SUPERSEDING_SHARE,
+      const stillOpen = total - this.#countKnownGone;
+      const outdating = this.#newerImports.filter(newer =>
+        isMostOf(this.#countHeld(newer), stillOpen),
       );
       for (const batch of undecided.chunks()) {
         const current = batch.filter(
@@ -128,11 +138,13 @@ export class ExtractMerge {
     for (const { facts, entry, replaced } of await this.#matcher.match(batch)) {
       if (entry) this.#held.add(entry.serial);
       if (
+        this.#closedByNewer.has(facts.osmId) ||
         (entry ? [entry] : replaced).some(({ serial }) =>
           this.#settledByNewer.has(serial),
         )
       ) {
         this.counts.older++;
+        if (!entry || entry.removed) this.#countKnownGone++;
         continue;
       }
       this.#formerTenants.push(...replaced.map(({ serial }) => serial));
@@ -185,6 +197,16 @@ export class ExtractMerge {
     this.counts.removed += gone.length;
   }
 
+  async #removeClosed(osmIds) {
+    const { box } = this.#reach.of(this.#extract);
+    const entries = await this.#entriesWith('osm_id', osmIds);
+    await this.#remove(
+      entries.filter(
+        ({ facts }) => !isEditorsId(facts.osmId) || boxContains(box, facts),
+      ),
+    );
+  }
+
   #countHeld(other) {
     let count = 0;
     for (const serial of serialsOf(other, ['held']))
@@ -197,8 +219,7 @@ export class ExtractMerge {
     let stillOpen = 0;
     for (const serial of serialsOf(earlier, ['held']))
       stillOpen += !this.#dropped.has(serial);
-    const held = this.#countHeld(earlier);
-    return held > 0 && held >= stillOpen * SUPERSEDING_SHARE;
+    return isMostOf(this.#countHeld(earlier), stillOpen);
   }
 
   async #removeMissing(superseded) {

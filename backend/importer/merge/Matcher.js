@@ -1,4 +1,4 @@
-import { cellAt, cellBox, cellsCovering } from '../../../domain/cells.js';
+import { cellBox, cellsCovering } from '../../../domain/cells.js';
 import {
   boxAround,
   metresBetween,
@@ -44,7 +44,6 @@ export class Matcher {
   #revision;
   #findings;
   #claimed = new SerialSet();
-  #firstNewSerial = Infinity;
 
   constructor(revision, findings) {
     this.#revision = revision;

@@ -3,6 +3,7 @@
 //   held      in its file
 //   carried   taken over from an import it superseded, outside what it covers
 //   dropped   removed by it, or by an import that it superseded
+// Its `closed` lists the elements that its file showed closed, stored or not.
 import { retire, visibleAt } from '../../db/index.js';
 import { serialsInRuns } from './SerialSet.js';
 
@@ -23,6 +24,17 @@ export async function loadImports(revision) {
 /** An extract that does not give its date is neither older nor newer than any. */
 export const isNewer = (earlier, dataTime) =>
   Boolean(earlier.dataTime && dataTime && earlier.dataTime > dataTime);
+
+/** The date that an undated file takes over from the imports it supersedes. */
+export const latestDataTime = imports =>
+  imports
+    .map(({ dataTime }) => dataTime)
+    .filter(Boolean)
+    .sort()
+    .at(-1) ?? null;
+
+/** Whether a file holds enough of an import's places to stand in for it. */
+export const isMostOf = (held, total) => held > 0 && held * 5 >= total * 4;
 
 export function* serialsOf(earlier, lists) {
   for (const list of lists) yield* serialsInRuns(earlier[list]);

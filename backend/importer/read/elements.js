@@ -17,6 +17,9 @@ export function checkedId(id) {
 export const elementKey = (type, id) =>
   ELEMENT_TYPES.indexOf(type) * ID_LIMIT * 2 + id;
 
+/** Editors number new elements from -1 down in every file. */
+export const isEditorsId = osmId => osmId.includes('/-');
+
 export function keyOfOsmId(osmId) {
   const [type, id] = osmId.split('/');
   return elementKey(type, Number(id));
