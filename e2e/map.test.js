@@ -143,8 +143,10 @@ describe('the map', { skip: needsBrowser }, () => {
       await tapMapAt(page, (await drawnFeatures(page, 'clusters'))[0]);
       await mapAtRest(page);
     }
-    await tapMapAt(page, await waitForPin(page, 'Birch Salon', 'dots'));
-    const choice = page.getByRole('dialog', { name: '3 places here' });
+    await lookAt(page, HERE, 19.5);
+    await waitForPin(page, 'Birch Books');
+    await tapMapAt(page, HERE);
+    const choice = page.getByRole('dialog', { name: '2 places here' });
     await choice.getByRole('button', { name: /Birch Dental/ }).waitFor();
     await choice.getByRole('button', { name: /Birch Salon/ }).click();
     await page.getByRole('dialog', { name: 'Birch Salon' }).waitFor();

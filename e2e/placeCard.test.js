@@ -132,12 +132,12 @@ describe('place cards', { skip: needsBrowser }, () => {
     async function dragTo(y) {
       await card.getByRole('heading').hover();
       await page.mouse.down();
-      await page.mouse.move(150, y, { steps: 8 });
+      await page.mouse.move(150, y, { steps: 30 });
       await page.mouse.up();
     }
     await dragTo(60);
     await card.getByRole('button', { name: 'Show less' }).waitFor();
-    await dragTo(760);
+    await dragTo(830);
     await card.waitFor({ state: 'detached' });
   });
 

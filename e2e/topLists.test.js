@@ -89,6 +89,15 @@ describe('top lists', { skip: needsBrowser }, () => {
     await page.getByRole('button', { name: /Far Books/ }).click();
     await page.getByRole('dialog', { name: 'Far Books' }).waitFor();
     await waitForPin(page, 'Far Books', 'selected');
+
+    await page
+      .context()
+      .setGeolocation({ latitude: HERE.lat + 10 * MILE, longitude: HERE.lon });
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Locate me' }).click();
+    await page.getByText('No places here yet.').waitFor();
+    await page.getByRole('tab', { name: 'Top lists' }).click();
+    await page.getByRole('button', { name: /Far Books.*80\.0 mi/ }).click();
   });
 
   test('two people in one cell send the same single request', async t => {

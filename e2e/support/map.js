@@ -6,12 +6,17 @@ const onMap = (page, action, argument) =>
 
 export async function mapAtRest(page) {
   await page.locator(`${MAP} canvas`).first().waitFor();
-  for (let quietChecks = 0; quietChecks < 3;) {
-    await page.waitForTimeout(120);
-    const isQuiet =
-      (await onMap(page, ({ map }) => map.loaded() && !map.isMoving())) &&
-      (await page.getByLabel('Loading places').count()) === 0;
-    quietChecks = isQuiet ? quietChecks + 1 : 0;
+  // A view asks for cells, and their pins then ask for images: wait for a lull.
+  for (let quietChecks = 0; quietChecks < 2;) {
+    await page.waitForTimeout(150);
+    const wasQuiet = await onMap(page, async ({ map }) => {
+      const isStill = map.loaded() && !map.isMoving();
+      map.triggerRepaint();
+      await map.once('idle');
+      return isStill;
+    });
+    const isLoading = (await page.getByLabel('Loading places').count()) > 0;
+    quietChecks = wasQuiet && !isLoading ? quietChecks + 1 : 0;
   }
 }
 

@@ -1,5 +1,5 @@
 import { rankByDistance } from '../../../domain/distance';
-import { categoryOf } from '../place';
+import { categoryOf } from '../../../domain/categories';
 
 /** A section per category; sections and their picks come nearest first. */
 export function pickSections(recommendations, origin) {

@@ -7,5 +7,4 @@ export { PlaceRow } from './components/PlaceRow';
 export { placeAddress } from './data/placeText';
 export { useNearestIndependents } from './hooks/useNearestIndependents';
 export { useSavedPlaceRefresh } from './hooks/useSavedPlaceRefresh';
-export { categoryOf } from './data/categoryOf';
 export { openLink } from './api/openLink';

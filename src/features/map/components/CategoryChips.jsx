@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { CATEGORIES, categoryById } from '../../../../domain/categories';
@@ -63,6 +63,10 @@ function Chip({ category, isChosen, onPress }) {
 export const CategoryChips = memo(function CategoryChips() {
   const dispatch = useDispatch();
   const chosenId = useSelector(state => state.map.categoryId);
+  // The strip starts at its left end, where a filter in force must be seen.
+  const [chips] = useState(() =>
+    [...CHIPS].sort((a, b) => (b.id === chosenId) - (a.id === chosenId)),
+  );
   const chip = category => (
     <Chip
       category={category}
@@ -77,7 +81,7 @@ export const CategoryChips = memo(function CategoryChips() {
   return (
     <FlatList
       horizontal
-      data={CHIPS}
+      data={chips}
       extraData={chosenId}
       renderItem={({ item }) => chip(item)}
       windowSize={3}

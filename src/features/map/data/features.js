@@ -1,5 +1,5 @@
 // Places and counts as the GeoJSON that both map engines draw.
-import { categoryOf } from '../../place';
+import { categoryOf } from '../../../../domain/categories.js';
 
 const MARKS = { chain: 'chain', private_equity: 'pe' };
 // Someone who turns the toggle on wants to see the red badges first.

@@ -1,8 +1,8 @@
-import { metresBetween } from '../../../../domain/distance';
-import { passesFilter } from './visibility';
+import { metresBetween } from '../../../../domain/distance.js';
+import { passesFilter } from './visibility.js';
 
-// Closer than this, two pins overlap at all but the last zoom.
-const SAME_SPOT_METRES = 6;
+// Closer than this, two pins overlap even at the last zoom.
+const SAME_SPOT_METRES = 3;
 
 export const positionOf = ({ geometry }) => ({
   lon: geometry.coordinates[0],

@@ -1,5 +1,5 @@
-import { boxContains, splitAtAntimeridian } from '../../../../domain/cells';
-import { isFlagged } from '../../../../domain/statuses';
+import { boxContains, splitAtAntimeridian } from '../../../../domain/cells.js';
+import { isFlagged } from '../../../../domain/statuses.js';
 
 export const passesFilter = (place, { showsFlagged, categoryId }) =>
   (showsFlagged || !isFlagged(place.ownershipStatus)) &&

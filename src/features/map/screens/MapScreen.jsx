@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { Sheet, sheetHeights } from '../../../components';
+import { Sheet } from '../../../components';
 import {
   destinationChosen,
   placeSelected,
@@ -23,6 +23,7 @@ import { placeLayers } from '../data/layers';
 import { nearestFeature, placesAtSpot, positionOf } from '../data/taps';
 import { useCameraControl } from '../hooks/useCameraControl';
 import { useMapContent } from '../hooks/useMapContent';
+import { useMapSheets } from '../hooks/useMapSheets';
 
 const CLUSTER_ZOOM_STEP = 2;
 const SEARCH_HEIGHT = 64;
@@ -47,37 +48,19 @@ export function MapScreen({ navigation }) {
   const camera = useCameraControl();
   useSavedPlaceRefresh(!content.isLoading);
 
-  // A panel is { kind: 'list' | 'legend' | 'choice' }. A card covers it until closed.
-  const [panel, setPanel] = useState(null);
-  const [expandedSheet, setExpandedSheet] = useState(null);
   const [locateCount, setLocateCount] = useState(0);
   const [height, setHeight] = useState(useWindowDimensions().height);
-  const openSheet = selected?.id ?? panel?.kind;
-  const isExpanded = openSheet === expandedSheet;
-  const heights = sheetHeights(height - insets.top);
+  const { panel, setPanel, openSheet, sheetProps, open } = useMapSheets(
+    height - insets.top,
+  );
+  const { heights, isExpanded } = sheetProps;
   const creditOffset = openSheet
     ? heights[isExpanded ? 'expanded' : 'resting']
     : SHEET_RADIUS;
-  const sheetProps = {
-    heights,
-    isExpanded,
-    onExpandedChange: expands => setExpandedSheet(expands ? openSheet : null),
-    onClose() {
-      setExpandedSheet(null);
-      if (selected) dispatch(placeSelected(null));
-      else setPanel(null);
-    },
-  };
-
-  function open(place) {
-    if (panel?.kind !== 'list') setPanel(null);
-    dispatch(placeSelected(place));
-    dispatch(destinationChosen({ lat: place.lat, lon: place.lon }));
-  }
 
   function mapPressed({ point, features }) {
-    const tapped = features.length > 0 && nearestFeature(features, point);
-    if (tapped && tapped.properties.id === selected?.id && selected) return;
+    const tapped = features.length > 0 ? nearestFeature(features, point) : null;
+    if (selected && tapped?.properties.id === selected.id) return;
     setPanel(null);
     dispatch(placeSelected(null));
     if (!tapped) return;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuRow, SectionLabel, SkeletonRows, Text } from '../../../components';
-import { categoryOf } from '../../place';
+import { categoryOf } from '../../../../domain/categories';
 import { usePicks } from '../hooks/usePicks';
 import { countPicks } from '../wording';
 import { LoadFailure } from './LoadFailure';

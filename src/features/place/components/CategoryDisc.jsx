@@ -1,8 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { CATEGORY_GROUPS } from '../../../../domain/categories';
+import { CATEGORY_GROUPS, categoryOf } from '../../../../domain/categories';
 import { GLYPH_IMAGES } from '../../../assets/pins';
 import { lighten, useTheme } from '../../../theme';
-import { categoryOf } from '../data/categoryOf';
 
 export function CategoryDisc({ categoryId, size = 44 }) {
   const { isDark } = useTheme();

@@ -8,7 +8,7 @@ import { useOnline } from '../../../api/useOnline';
 import { Button, Notice, Sheet } from '../../../components';
 import { placeSelected } from '../../../store/slices/mapSlice';
 import { placeOpened } from '../../../store/slices/watchedSlice';
-import { categoryOf } from '../data/categoryOf';
+import { categoryOf } from '../../../../domain/categories';
 import { useCurrentPlace } from '../hooks/useCurrentPlace';
 import { useSaving } from '../hooks/useSaving';
 import { Alternatives } from './Alternatives';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMiles } from '../../../../domain/distance';
 import { Card, StatusPill, Text } from '../../../components';
-import { categoryOf } from '../data/categoryOf';
+import { categoryOf } from '../../../../domain/categories';
 import { STATUS_LOOKS } from '../data/statusLooks';
 import { CategoryDisc } from './CategoryDisc';
 
@@ -10,7 +10,7 @@ export function PlaceRow({ place, miles, note, onPress }) {
   const category = categoryOf(place).label;
   const distance = miles === undefined ? null : formatMiles(miles);
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card testID="place-row" onPress={onPress} style={styles.card}>
       <View style={styles.row}>
         <CategoryDisc categoryId={place.categoryId} />
         <View style={styles.copy}>

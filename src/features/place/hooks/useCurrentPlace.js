@@ -20,12 +20,8 @@ export function useCurrentPlace(known) {
     enabled: dataUpdatedAt > 0 && !inCell,
   });
   const found = inCell ?? lookup.data;
-  const isCellFresh = dataUpdatedAt > 0;
   return {
-    place:
-      found && (isCellFresh || found.updatedAt > known.updatedAt)
-        ? found
-        : known,
+    place: found?.updatedAt >= known.updatedAt ? found : known,
     isRemoved: !inCell && lookup.error?.response?.status === 404,
   };
 }

@@ -29,6 +29,12 @@ export const CREDITS = [
         detail: 'Chain names, ids and websites. BSD 3-Clause.',
         url: 'https://github.com/osmlab/name-suggestion-index',
       },
+      {
+        name: 'SCOWL',
+        detail:
+          'Word lists by Kevin Atkinson, which tell common names from brands.',
+        url: 'http://wordlist.aspell.net/',
+      },
     ],
   },
   {

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { sheetHeights } from '../../../components';
+import {
+  destinationChosen,
+  placeSelected,
+} from '../../../store/slices/mapSlice';
+
+/**
+ * Which sheet lies over the map: the selected place's card, else a `panel` of
+ * kind 'list', 'legend' or 'choice'. Closing a card returns to the list.
+ */
+export function useMapSheets(room) {
+  const dispatch = useDispatch();
+  const selected = useSelector(state => state.map.selected);
+  const [panel, setPanel] = useState(null);
+  const [expandedSheet, setExpandedSheet] = useState(null);
+  const openSheet = selected?.id ?? panel?.kind;
+
+  const sheetProps = {
+    heights: sheetHeights(room),
+    isExpanded: openSheet === expandedSheet,
+    onExpandedChange: expands => setExpandedSheet(expands ? openSheet : null),
+    onClose() {
+      setExpandedSheet(null);
+      if (selected) dispatch(placeSelected(null));
+      else setPanel(null);
+    },
+  };
+
+  function open(place) {
+    if (panel?.kind !== 'list') setPanel(null);
+    dispatch(placeSelected(place));
+    dispatch(destinationChosen({ lat: place.lat, lon: place.lon }));
+  }
+
+  return { panel, setPanel, openSheet, sheetProps, open };
+}
