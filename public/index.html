@@ -9,6 +9,7 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="prefetch" href="/maplibre-gl-worker.mjs" />
     <style>
       html,
       body,

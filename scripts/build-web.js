@@ -15,6 +15,7 @@ const SOURCES = [
   'app.json',
   'domain',
   'index.js',
+  'metro.config.cjs',
   'package-lock.json',
   'public',
   'scripts/build-web.js',
