@@ -2,9 +2,9 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { cellBox } from '../../domain/cells.js';
-import { packPlaces } from '../../domain/packed.js';
 import { UserError } from '../errors.js';
 import { clustersInBox, sizeOfCluster } from './clusters.js';
+import { listJson } from './formats.js';
 import { cornerCells } from './keys.js';
 import { recordTextsInBox, storedCells } from './queries.js';
 
@@ -22,18 +22,17 @@ function refuseIfTooMany(count) {
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
-export const listJson = (recordTexts, format) =>
-  format === 'packed'
-    ? JSON.stringify(packPlaces(recordTexts.map(text => JSON.parse(text))))
-    : `{"places":[${recordTexts.join(',')}]}`;
-
-async function joinStoredCells(db, corners) {
-  const cells = await storedCells(db, corners);
+async function joinStoredCells(db, corners, format) {
+  const cells = await storedCells(db, corners, format);
   refuseIfTooMany(sum(cells.map(cell => cell.place_count)));
   if (cells.length === 1) return { gzipped: cells[0].body };
+  // In both formats a body is one list inside the wrapping of an empty body.
+  const [opening, closing] = listJson([], format).split(/(?<=\[)/);
   const bodies = await Promise.all(cells.map(cell => gunzip(cell.body)));
-  const packs = bodies.map(body => body.toString().slice(1, -1));
-  return { json: `[${packs.join(',')}]` };
+  const items = bodies.map(body =>
+    body.toString().slice(opening.length, -closing.length),
+  );
+  return { json: opening + items.join(',') + closing };
 }
 
 function isWholeCells(box, [first, last]) {
@@ -51,8 +50,8 @@ export async function boxBody(db, box, { category, format }) {
     const clusters = await clustersInBox(db, box, category);
     refuseIfTooMany(sum(clusters.map(sizeOfCluster)));
   }
-  if (format === 'packed' && !category && isWholeCells(box, corners)) {
-    return joinStoredCells(db, corners);
+  if (!category && isWholeCells(box, corners)) {
+    return joinStoredCells(db, corners, format);
   }
   const texts = await recordTextsInBox(db, box, {
     category,

@@ -1,8 +1,7 @@
 // Everything that is derived from the places of a cell, and written with them:
-// its packed body, its addresses, and the tallies above it.
+// its two response bodies, its addresses, and the tallies above it.
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { packPlaces } from '../../domain/packed.js';
 import {
   bytesType,
   insertRows,
@@ -11,6 +10,7 @@ import {
   visibleAt,
 } from '../db/index.js';
 import { indexAddresses } from '../geocode/index.js';
+import { packedJson, plainJson } from './formats.js';
 import {
   parentKey,
   storeTallies,
@@ -27,41 +27,47 @@ const WORTH_A_THREAD_BYTES = 16_000;
 async function readCells(db, generation, keys) {
   const rows = await db
     .selectFrom('places')
-    .select(['cell', 'record'])
+    .select(['serial', 'cell', 'record'])
     .where(isOneOf(db, 'cell', keys))
     .where('removed', '=', 0)
     .where(visibleAt(generation))
     .execute();
-  const cells = new Map(keys.map(key => [key, { key, places: [] }]));
-  for (const row of rows)
-    cells.get(row.cell).places.push(JSON.parse(row.record));
-  for (const { places } of cells.values()) {
-    places.sort((a, b) => (a.id < b.id ? -1 : 1));
+  const texts = new Map(keys.map(key => [key, []]));
+  for (const row of rows.sort((a, b) => a.serial - b.serial)) {
+    texts.get(row.cell).push(row.record);
   }
-  return [...cells.values()];
+  return [...texts].map(([key, records]) => {
+    const json = plainJson(records);
+    return { key, json, places: JSON.parse(json).places };
+  });
 }
 
-async function packedRow({ key, places }, generation) {
-  const json = JSON.stringify(packPlaces(places));
-  const body =
-    json.length < WORTH_A_THREAD_BYTES
-      ? zlib.gzipSync(json, { chunkSize: 1024 })
-      : await gzip(json, { level: 9 });
-  return [key, places.length, body, generation];
+const compress = (json, level) =>
+  json.length < WORTH_A_THREAD_BYTES
+    ? zlib.gzipSync(json, { level, chunkSize: 2048 })
+    : gzip(json, { level, chunkSize: Math.ceil(json.length / 2) });
+
+async function cellRow({ key, json, places }, generation) {
+  // Phones fetch and keep the packed body, so it gets the best compression.
+  const bodies = await Promise.all([
+    compress(packedJson(places), 9),
+    compress(json, 2),
+  ]);
+  return [key, places.length, ...bodies, generation];
 }
 
 async function rebuildBatch({ db, generation, write }, keys) {
   const cells = await readCells(db, generation, keys);
-  const rows = await Promise.all(
-    cells
-      .filter(cell => cell.places.length)
-      .map(cell => packedRow(cell, generation)),
-  );
-  const tallies = await tallyCells(db, generation, cells);
+  const filled = cells.filter(cell => cell.places.length);
+  const [rows, tallies] = await Promise.all([
+    Promise.all(filled.map(cell => cellRow(cell, generation))),
+    tallyCells(db, generation, cells),
+  ]);
   const columns = {
     key: 'integer',
     place_count: 'integer',
-    body: bytesType(db),
+    packed: bytesType(db),
+    plain: bytesType(db),
     born: 'integer',
   };
   await write(async trx => {

@@ -62,7 +62,7 @@ async function talliesOf(db, parts) {
       const corners = [tallyAt(west, south), tallyAt(east - 1, north - 1)];
       return sql`
       select ${sql.lit(index)} as part, key, categories, buckets from tallies
-      where level = ${level} and ${keyBetween('key', corners)} and ${visibleAt()}`;
+      where ${keyBetween('key', corners, sql`level = ${level}`)} and ${visibleAt()}`;
     },
   );
   const { rows } = await sql.join(selects, sql` union all `).execute(db);

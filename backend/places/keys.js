@@ -25,10 +25,15 @@ export const cornerCells = ([west, south, east, north], level = 0) => [
   cellAt({ lon: justBelow(east), lat: justBelow(north) }, level),
 ];
 
-/** A where-expression: the key in `column` is that of a cell between two corners. */
-export function keyBetween(column, [first, last]) {
+/**
+ * A where-expression: the key in `column` is that of a cell between two corners.
+ * A condition on the index's `leading` column has to be part of every run, or
+ * SQLite would scan all the rows that meet it.
+ */
+export function keyBetween(column, [first, last], leading = sql`true`) {
   const key = sql.ref(column);
-  const run = (from, to) => sql`${key} between ${keyOf(from)} and ${keyOf(to)}`;
+  const run = (from, to) =>
+    sql`(${leading} and ${key} between ${keyOf(from)} and ${keyOf(to)})`;
   if (last.x - first.x >= MOST_SEPARATE_RUNS) {
     return sql`(${run(first, last)} and ${key} % ${sql.lit(ROWS)} between ${first.y + ORIGIN} and ${last.y + ORIGIN})`;
   }

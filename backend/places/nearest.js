@@ -6,8 +6,7 @@ import { cellBox, splitAtAntimeridian } from '../../domain/cells.js';
 import { boxAround, EARTH_RADIUS_MILES } from '../../domain/distance.js';
 import { isFlagged, OWNERSHIP_STATUSES } from '../../domain/statuses.js';
 import { isOneOf } from '../db/index.js';
-import { cornerCells, keyBetween } from './keys.js';
-import { livePlaces } from './queries.js';
+import { inCellsOf, livePlaces } from './queries.js';
 
 const TOP_LIST_LENGTH = 50;
 const SPLITS = 4;
@@ -84,9 +83,8 @@ async function candidatesWithin(db, centre, miles, category) {
   const boxes = splitAtAntimeridian(boxAround(centre, miles + 0.01));
   const rows = await livePlaces(db)
     .select(['serial', 'lat', 'lon'])
-    .where('category_id', '=', category)
     .where('status', 'in', INDEPENDENT_STATUSES)
-    .where(eb => eb.or(boxes.map(box => keyBetween('cell', cornerCells(box)))))
+    .where(eb => eb.or(boxes.map(box => inCellsOf(box, category))))
     .execute();
   return rows.map(({ serial, lat, lon }) => ({
     serial,

@@ -10,8 +10,16 @@ export const withRemovedFlag = (record, removed) =>
 export const livePlaces = db =>
   db.selectFrom('places').where(visibleAt()).where('removed', '=', sql.lit(0));
 
-export const inBox = box =>
-  sql`${keyBetween('cell', cornerCells(box))}
+/** A where-expression: in the cells that a box touches, and of the category if given. */
+export const inCellsOf = (box, category) =>
+  keyBetween(
+    'cell',
+    cornerCells(box),
+    category && sql`category_id = ${category}`,
+  );
+
+const inBox = (box, category) =>
+  sql`${inCellsOf(box, category)}
     and lon >= ${box[0]} and lat >= ${box[1]} and lon < ${box[2]} and lat < ${box[3]}`;
 
 /** The records of the ids that exist, in the order given. */
@@ -40,8 +48,7 @@ export async function findPlace(db, id, options) {
 export async function recordTextsInBox(db, box, { category, limit } = {}) {
   const rows = await livePlaces(db)
     .select('record')
-    .where(inBox(box))
-    .$if(Boolean(category), query => query.where('category_id', '=', category))
+    .where(inBox(box, category))
     .$if(Boolean(limit), query => query.limit(limit))
     .execute();
   return rows.map(row => row.record);
@@ -54,10 +61,10 @@ export async function placesInBox(db, box) {
   return texts.flat().map(text => JSON.parse(text));
 }
 
-export const storedCells = (db, corners) =>
+export const storedCells = (db, corners, format) =>
   db
     .selectFrom('cells')
-    .select(['place_count', 'body'])
+    .select(['place_count', `${format} as body`])
     .where(keyBetween('key', corners))
     .where(visibleAt())
     .execute();

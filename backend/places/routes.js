@@ -9,8 +9,9 @@ import {
 } from '../http/index.js';
 import { readyCategoryIds } from '../recommendations/index.js';
 import { nearestArea } from './areas.js';
-import { boxBody, listJson } from './bodies.js';
+import { boxBody } from './bodies.js';
 import { clustersInBox } from './clusters.js';
+import { listJson } from './formats.js';
 import { nearestRecordTexts } from './nearest.js';
 import { findPlace } from './queries.js';
 
@@ -28,7 +29,8 @@ const parseOptionalCategory = text =>
   text === undefined ? undefined : parseCategory(text);
 
 function parseFormat(text) {
-  if (text === undefined || text === 'packed') return text;
+  if (text === undefined) return 'plain';
+  if (text === 'packed') return text;
   throw new UserError('format must be "packed", or left out.');
 }
 

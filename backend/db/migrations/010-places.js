@@ -70,7 +70,8 @@ async function createCells(db) {
   await addVersionColumns(db.schema.createTable('cells'))
     .addColumn('key', 'integer', required)
     .addColumn('place_count', 'integer', required)
-    .addColumn('body', bytesType(db), required)
+    .addColumn('packed', bytesType(db), required)
+    .addColumn('plain', bytesType(db), required)
     .addUniqueConstraint('cells_by_key', ['key', 'born'])
     .execute();
   await addVersionColumns(db.schema.createTable('tallies'))
