@@ -28,15 +28,17 @@ export class Extract {
   dataTime = null;
   /** The box that the file says it covers, or null. */
   bounds = null;
-  isCitySized = true;
+  /** Whether its base map is kept. */
+  isCitySized;
   sceneryCount = 0;
 
   #source;
   #sceneryOffered = 0;
   #scenery = new Spool();
 
-  constructor(source) {
+  constructor(source, { withBasemap = true } = {}) {
     this.#source = source;
+    this.isCitySized = withBasemap;
     this.name = sourceName(source);
   }
 
@@ -46,7 +48,7 @@ export class Extract {
     let reader;
     try {
       reader = await openReader(file);
-      this.isCitySized = reader.withBasemap;
+      this.isCitySized = reader.withBasemap &&= this.isCitySized;
       await this.#readItems(reader, unlocated, file.size, progress);
     } finally {
       await reader?.close();
@@ -60,7 +62,10 @@ export class Extract {
     let waiting = 0;
     const { dataTime, bounds } = await reader.scan(
       item => {
-        if (item.kind === 'scenery' && !this.#hasRoomForScenery()) return;
+        if (item.kind === 'scenery' && !this.#hasRoomForScenery()) {
+          reader.withBasemap = false;
+          return;
+        }
         if (!item.parts) return this.#keep(item);
         unlocated.push(item);
         waiting++;

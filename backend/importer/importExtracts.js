@@ -35,9 +35,9 @@ async function countByStatus({ db, generation }) {
 export async function importExtracts(
   db,
   sources,
-  { onProgress = () => {} } = {},
+  { onProgress = () => {}, withBasemap = true } = {},
 ) {
-  const extracts = sources.map(source => new Extract(source));
+  const extracts = sources.map(source => new Extract(source, { withBasemap }));
   try {
     for (const extract of extracts) await read(extract, onProgress);
     return await revise(db, async revision => {

@@ -1,5 +1,6 @@
 import { PbfReader } from 'pbf';
 import { checkedId, ELEMENT_TYPES, pointOrNull } from '../elements.js';
+import { lowerBound } from '../positions.js';
 import { fieldEnd } from './blobs.js';
 
 const BLOCK = {
@@ -23,6 +24,16 @@ const WAY = { nodeIds: 8, lats: 9, lons: 10 };
 const RELATION = { roles: 8, ids: 9, types: 10 };
 const INFO_TIMESTAMP = 2;
 const NANODEGREES = 1e9;
+
+// Decoded columns share these, as allocating one per block costs more than
+// filling it. Each is good until its field is next decoded.
+const columns = [];
+
+function columnFor(field, length) {
+  if (!(columns[field]?.length >= length))
+    columns[field] = new Float64Array(length);
+  return columns[field];
+}
 
 /**
  * One block of elements. A message is first read as the position of each of
@@ -82,20 +93,19 @@ export class Block {
     return isZigzag ? this.#pbf.readSVarint() : this.#pbf.readVarint(true);
   }
 
-  #numbers(position) {
+  #numbers(fields, field) {
+    const pbf = this.#pbf;
+    const end = fields[field] ? this.#enter(fields[field]) : pbf.pos;
     const numbers = [];
-    if (!position) return numbers;
-    const end = this.#enter(position);
-    while (this.#pbf.pos < end) numbers.push(this.#pbf.readVarint());
+    while (pbf.pos < end) numbers.push(pbf.readVarint());
     return numbers;
   }
 
   /** A list that is stored as the step from each number to the next. */
-  #sums(position) {
-    if (!position) return new Float64Array(0);
+  #sums(fields, field) {
     const pbf = this.#pbf;
-    const end = this.#enter(position);
-    const sums = new Float64Array(end - pbf.pos);
+    const end = fields[field] ? this.#enter(fields[field]) : pbf.pos;
+    const sums = columnFor(field, end - pbf.pos);
     let length = 0;
     for (let sum = 0; pbf.pos < end;) sums[length++] = sum += pbf.readSVarint();
     return sums.subarray(0, length);
@@ -148,41 +158,58 @@ export class Block {
     }
   }
 
-  denseIds = fields => this.#sums(fields[DENSE.ids]);
+  denseIds = fields => this.#sums(fields, DENSE.ids);
 
-  /** Calls `onNode(id, lon, lat)` for each node of a dense group. */
-  densePositions(fields, onNode) {
+  /** Calls `onNode(id, lon, lat)` for each node of a dense group that is among `wanted`. */
+  densePositions(fields, wanted, onNode) {
     const ids = this.denseIds(fields);
-    const lats = this.#sums(fields[DENSE.lats]);
-    const lons = this.#sums(fields[DENSE.lons]);
-    for (let i = 0; i < ids.length; i++)
-      onNode(ids[i], this.#lon(lons[i]), this.#lat(lats[i]));
+    const lats = this.#sums(fields, DENSE.lats);
+    const lons = this.#sums(fields, DENSE.lons);
+    // No id between these two is wanted, which rules out most nodes at once.
+    let gapStart = Infinity;
+    let gapEnd = Infinity;
+    for (let i = 0; i < ids.length; i++) {
+      const id = ids[i];
+      if (id > gapStart && id < gapEnd) continue;
+      const index = lowerBound(wanted, id);
+      const isWanted = wanted[index] === id;
+      if (isWanted) onNode(id, this.#lon(lons[i]), this.#lat(lats[i]));
+      gapStart = id;
+      gapEnd = wanted[isWanted ? index + 1 : index] ?? Infinity;
+    }
   }
 
   /** The nodes of a dense group whose keys' flags pass `isWanted`. */
   denseElements(fields, ids, flags, isWanted) {
-    const indexes = this.#numbers(fields[DENSE.tags]);
-    const elements = [];
-    let lats, lons;
-    for (let node = 0, at = 0; at < indexes.length; node++, at++) {
-      const first = at;
+    if (!fields[DENSE.tags]) return [];
+    const pbf = this.#pbf;
+    const end = this.#enter(fields[DENSE.tags]);
+    const starts = new Map();
+    for (let node = 0; pbf.pos < end; node++) {
+      const start = pbf.pos;
       let found = 0;
-      for (; indexes[at]; at += 2) found |= flags[indexes[at]];
-      if (!isWanted(found, 'node')) continue;
-      lats ??= this.#sums(fields[DENSE.lats]);
-      lons ??= this.#sums(fields[DENSE.lons]);
+      for (let key; (key = pbf.readVarint()); pbf.readVarint())
+        found |= flags[key];
+      if (found && isWanted(found, 'node')) starts.set(node, start);
+    }
+    if (pbf.pos !== end) throw new RangeError('Tags run past their field');
+    if (starts.size === 0) return [];
+
+    const lats = this.#sums(fields, DENSE.lats);
+    const lons = this.#sums(fields, DENSE.lons);
+    return Array.from(starts, ([node, start]) => {
       const tags = {};
-      for (let i = first; i < at; i += 2)
-        tags[this.#string(indexes[i])] = this.#string(indexes[i + 1]);
-      elements.push({
+      pbf.pos = start;
+      for (let key; (key = pbf.readVarint());)
+        tags[this.#string(key)] = this.#string(pbf.readVarint());
+      return {
         type: 'node',
         id: checkedId(ids[node]),
         tags,
         lon: this.#lon(lons[node]),
         lat: this.#lat(lats[node]),
-      });
-    }
-    return elements;
+      };
+    });
   }
 
   /** The flags of an element's keys, joined. */
@@ -210,17 +237,17 @@ export class Block {
 
   #wayGeometry(fields) {
     if (!fields[WAY.lats]) return { nodeIds: this.wayNodes(fields) };
-    const lons = this.#sums(fields[WAY.lons]);
-    const points = Array.from(this.#sums(fields[WAY.lats]), (lat, i) =>
+    const lons = this.#sums(fields, WAY.lons);
+    const points = Array.from(this.#sums(fields, WAY.lats), (lat, i) =>
       pointOrNull(this.#lon(lons[i]), this.#lat(lat)),
     );
     return { points };
   }
 
   #members(fields) {
-    const roles = this.#numbers(fields[RELATION.roles]);
-    const types = this.#numbers(fields[RELATION.types]);
-    return Array.from(this.#sums(fields[RELATION.ids]), (id, i) => ({
+    const roles = this.#numbers(fields, RELATION.roles);
+    const types = this.#numbers(fields, RELATION.types);
+    return Array.from(this.#sums(fields, RELATION.ids), (id, i) => ({
       type: ELEMENT_TYPES[types[i]],
       id,
       role: this.#string(roles[i]),
@@ -228,9 +255,9 @@ export class Block {
   }
 
   element(type, id, fields) {
-    const values = this.#numbers(fields[ELEMENT.values]);
+    const values = this.#numbers(fields, ELEMENT.values);
     const tags = {};
-    this.#numbers(fields[ELEMENT.keys]).forEach((key, i) => {
+    this.#numbers(fields, ELEMENT.keys).forEach((key, i) => {
       tags[this.#string(key)] = this.#string(values[i]);
     });
     if (type === 'node')
@@ -242,7 +269,7 @@ export class Block {
   /** When a node of a dense group was last edited, or 0. */
   newestEdit(fields) {
     if (!fields[DENSE.info]) return 0;
-    const ticks = this.#sums(this.#fields(fields[DENSE.info])[INFO_TIMESTAMP]);
+    const ticks = this.#sums(this.#fields(fields[DENSE.info]), INFO_TIMESTAMP);
     return (
       ticks.reduce((newest, tick) => Math.max(newest, tick), 0) *
       this.#millisecondsPerTick

@@ -10,20 +10,22 @@ const MAX_WORKERS = 4;
 const BLOBS_PER_JOB = 4;
 const JOBS_AHEAD = MAX_WORKERS * 3;
 
+const workersFor = ({ size }) =>
+  Math.min(
+    MAX_WORKERS,
+    availableParallelism(),
+    Math.floor(size / BYTES_PER_WORKER),
+  );
+
 /** Reads every block once, then only those that hold the ways and nodes it needs. */
 export class PbfExtract {
   #file;
   #pool;
   #blobs = [];
 
-  constructor(file, withBasemap) {
+  constructor(file, withBasemap, workers = workersFor(file)) {
     this.#file = file;
     this.withBasemap = withBasemap;
-    const workers = Math.min(
-      MAX_WORKERS,
-      availableParallelism(),
-      Math.floor(file.size / BYTES_PER_WORKER),
-    );
     this.#pool = workers > 1 ? new WorkerPool(workers) : null;
   }
 
@@ -37,7 +39,8 @@ export class PbfExtract {
     for (let start = 0; start < blobs.length; start += BLOBS_PER_JOB) {
       const job = {
         task,
-        input: { fd: this.#file.fd, ...input },
+        // The base map can be given up part-way through a file.
+        input: { fd: this.#file.fd, withBasemap: this.withBasemap, ...input },
         blobs: blobs.slice(start, start + BLOBS_PER_JOB),
       };
       const results = this.#pool?.run(job) ?? Promise.resolve(runTask(job));
@@ -59,18 +62,18 @@ export class PbfExtract {
         ),
       );
     // Files joined end to end have a header each, and no one of them is true.
-    let { bounds, dataTime } =
+    const header =
       headers.length === 1 ? headers[0] : { bounds: null, dataTime: 0 };
 
     this.#blobs = blobs.filter(blob => blob.type === 'OSMData');
-    const input = { withBasemap: this.withBasemap, needsEditTime: !dataTime };
+    const input = { needsEditTime: !header.dataTime };
     await this.#forEachBlob(this.#blobs, 'scan', input, (result, blob) => {
       blob.idRanges = result.idRanges;
-      dataTime = Math.max(dataTime, result.newestEdit);
+      header.dataTime = Math.max(header.dataTime, result.newestEdit);
       result.items.forEach(onItem);
       onBytes(blob.offset + blob.length);
     });
-    return { bounds, dataTime };
+    return header;
   }
 
   #blobsHolding(type, ids) {

@@ -29,15 +29,20 @@ function keyMatcher(withBasemap) {
 const withBlock = (fd, blob, read) =>
   decoding(blob.offset, () => read(new Block(readBlob(fd, blob))));
 
+function widen(range, id) {
+  if (id < range[0]) range[0] = id;
+  if (id > range[1]) range[1] = id;
+}
+
+function widenToAll(range, ids) {
+  for (let i = 0; i < ids.length; i++) widen(range, ids[i]);
+}
+
 /** The block's items, and the range of its ids, by which later passes skip it. */
 function scan({ fd, withBasemap, needsEditTime }, blob) {
   const elements = [];
   const idRanges = { node: [Infinity, -Infinity], way: [Infinity, -Infinity] };
   let newestEdit = 0;
-  const widen = (range, id) => {
-    if (id < range[0]) range[0] = id;
-    if (id > range[1]) range[1] = id;
-  };
 
   withBlock(fd, blob, block => {
     const flags = block.flagStrings(keyMatcher(withBasemap));
@@ -48,7 +53,7 @@ function scan({ fd, withBasemap, needsEditTime }, blob) {
     block.forEach(
       fields => {
         const ids = block.denseIds(fields);
-        for (let i = 0; i < ids.length; i++) widen(idRanges.node, ids[i]);
+        widenToAll(idRanges.node, ids);
         if (needsEditTime)
           newestEdit = Math.max(newestEdit, block.newestEdit(fields));
         if (!hasKeys) return;
@@ -90,7 +95,7 @@ function locate({ fd, ids, positions }, blob) {
   const record = positionRecorder(ids, positions);
   withBlock(fd, blob, block =>
     block.forEach(
-      fields => block.densePositions(fields, record),
+      fields => block.densePositions(fields, ids, record),
       (type, id, fields) => {
         if (type !== 'node') return;
         const { lon, lat } = block.nodePosition(fields);
