@@ -79,11 +79,5 @@ export function clipGeometry(geometry, box, decimals) {
     : { type: `Multi${singleType}`, coordinates: parts };
 }
 
-/** A feature's JSON, cut to a box, or null where none of it is inside. */
-export function clippedFeatureJson({ properties, geometry }, box, decimals) {
-  const clipped = clipGeometry(geometry, box, decimals);
-  return (
-    clipped &&
-    JSON.stringify({ type: 'Feature', properties, geometry: clipped })
-  );
-}
+export const featureJson = (properties, geometry) =>
+  JSON.stringify({ type: 'Feature', properties, geometry });

@@ -3,7 +3,7 @@ import polylabel from 'polylabel';
 import { feature } from 'topojson-client';
 import { cellBox, cellId } from '../../domain/cells.js';
 import { stateFeatures } from '../coverage/index.js';
-import { clippedFeatureJson, geometryBox } from './clip.js';
+import { clipGeometry, featureJson, geometryBox } from './clip.js';
 import { COUNTRY_DETAIL } from './tiles.js';
 
 const require = createRequire(import.meta.url);
@@ -69,11 +69,14 @@ export function outlinesIn(cell) {
   if (!cellOutlines.has(id)) {
     cellOutlines.set(
       id,
-      outlineFeatures()
-        .map(outline =>
-          clippedFeatureJson(outline, cellBox(cell), COUNTRY_DETAIL.decimals),
-        )
-        .filter(Boolean),
+      outlineFeatures().flatMap(({ properties, geometry }) => {
+        const piece = clipGeometry(
+          geometry,
+          cellBox(cell),
+          COUNTRY_DETAIL.decimals,
+        );
+        return piece ? [featureJson(properties, piece)] : [];
+      }),
     );
   }
   return cellOutlines.get(id);

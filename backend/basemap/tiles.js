@@ -7,9 +7,11 @@ import {
   cellSize,
   MAX_CELL_LEVEL,
 } from '../../domain/cells.js';
-import { clippedFeatureJson, geometryBox } from './clip.js';
+import { clipGeometry, featureJson, geometryBox } from './clip.js';
 
 const BIG_AREA_DEGREES = 0.004;
+// Lake Superior fits. Anything wider has a stray node.
+const MAX_FEATURE_DEGREES = 10;
 
 const span = ([west, south, east, north]) =>
   Math.max(east - west, north - south);
@@ -37,23 +39,36 @@ export const detailFor = box =>
     ({ level }) => span(box) < cellSize(level) * 2.01,
   ) ?? COUNTRY_DETAIL;
 
+/** Quarters a shape again and again, so a lake is not clipped whole for each cell. */
+function* piecesOf(geometry, cell, detail) {
+  const piece = clipGeometry(geometry, cellBox(cell), detail.decimals);
+  if (!piece) return;
+  if (cell.level === detail.level) {
+    yield [cellId(cell), piece];
+    return;
+  }
+  for (const x of [cell.x * 2, cell.x * 2 + 1]) {
+    for (const y of [cell.y * 2, cell.y * 2 + 1]) {
+      yield* piecesOf(piece, { level: cell.level - 1, x, y }, detail);
+    }
+  }
+}
+
 /** A map from each cell's id to the JSON of its features. */
 export function cutIntoTiles(features) {
   const tiles = new Map();
-  for (const feature of features) {
-    const box = geometryBox(feature.geometry);
-    for (const { level, decimals, shows } of [
-      STREET_DETAIL,
-      CITY_DETAIL,
-      COUNTRY_DETAIL,
-    ]) {
-      if (!shows(feature.properties, box)) continue;
-      for (const cell of cellsCovering(box, level)) {
-        const json = clippedFeatureJson(feature, cellBox(cell), decimals);
-        if (!json) continue;
-        const id = cellId(cell);
-        if (!tiles.has(id)) tiles.set(id, []);
-        tiles.get(id).push(json);
+  for (const { properties, geometry } of features) {
+    const box = geometryBox(geometry);
+    if (span(box) > MAX_FEATURE_DEGREES) continue;
+    const fittingLevel = Math.floor(Math.log2(span(box) / cellSize(0)));
+    for (const detail of [STREET_DETAIL, CITY_DETAIL, COUNTRY_DETAIL]) {
+      if (!detail.shows(properties, box)) continue;
+      const cells = cellsCovering(box, Math.max(detail.level, fittingLevel));
+      for (const cell of cells) {
+        for (const [id, piece] of piecesOf(geometry, cell, detail)) {
+          if (!tiles.has(id)) tiles.set(id, []);
+          tiles.get(id).push(featureJson(properties, piece));
+        }
       }
     }
   }

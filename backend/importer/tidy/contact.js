@@ -8,7 +8,9 @@ const EXTENSION =
 const PHONE_SEPARATOR = /[;,|\n]|\s\/\s|\sor\s/i;
 const PLAIN_US_PHONE =
   /^(?:\+?1)?[ .-]*\(?([2-9]\d\d)\)?[ .-]*([2-9]\d\d)[ .-]*(\d{4})$/;
-const LETTERED_PHONE = /^[+(]*\d[\d ().-]{2,}[A-Z][A-Z\d -]*$/i;
+// A word, as in 1-800-FLOWERS. An x stands for a digit that the mapper lacked.
+const LETTERED_PHONE =
+  /^(?!.*XX)(?=.*[A-Z]{2})[+(]*\d[\d ().-]{2,}[A-Z][A-Z\d -]*$/i;
 const KEYPAD = '22233344455566677778889999';
 const HAS_SCHEME = /^[a-z][a-z\d+-]*:(?!\d+(?:\/|$))/i;
 const PUBLIC_HOST = /^(?:[a-z\d_-]+\.)+(?:[a-z]{2,}|xn--[a-z\d-]+)$/;

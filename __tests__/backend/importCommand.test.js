@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+import { cellAt, cellId } from '../../domain/cells.js';
+import { signUp } from '../support/accounts.js';
+import {
+  importElements,
+  near,
+  node,
+  saveExtract,
+  shops,
+  TOWN,
+  xmlText,
+} from '../support/extracts.js';
+import { eachDatabase, temporaryFolder } from '../support/index.js';
+import { runCommand, startNode } from '../support/processes.js';
+
+const STALLED_IMPORT = path.join(
+  import.meta.dirname,
+  '../support/stalledImport.js',
+);
+const CELL = cellId(cellAt(TOWN));
+
+test('the command reports a bad file in one line and fails', async t => {
+  const file = saveExtract(t, '{"elements":[');
+  const { code, output } = await runCommand(t, ['import', file], {
+    DATA_DIR: temporaryFolder(t),
+  });
+  assert.equal(code, 1);
+  assert.match(
+    output,
+    /^.*Cannot import export.json: the file is cut off.*\n$/,
+  );
+});
+
+eachDatabase('An import beside a running server', ({ startTestServer }) => {
+  test('shows nothing until it ends, leaves nothing if killed, and can be run again', async t => {
+    const server = await startTestServer(t);
+    await importElements(t, server.db, shops(5));
+    const answers = () =>
+      Promise.all(
+        ['places', 'basemap'].map(
+          async route =>
+            (await server.request('GET', `/${route}?bbox=${CELL}`)).body,
+        ),
+      );
+    const before = await answers();
+    const file = saveExtract(
+      t,
+      xmlText([
+        ...shops(5).slice(1),
+        node(1, { shop: 'florist', name: 'Posy' }, near(100)),
+        {
+          type: 'way',
+          id: 1,
+          tags: { highway: 'residential', name: 'Oak Street' },
+          nodeIds: [1, 102],
+        },
+      ]),
+    );
+
+    const stalled = startNode(t, [STALLED_IMPORT, file], server.env);
+    await stalled.printed(/staged/);
+    assert.deepEqual(await answers(), before);
+    assert.ok((await signUp(server, 'ada@example.com')).token);
+    await stalled.kill('SIGKILL');
+    assert.deepEqual(await answers(), before);
+
+    const { code, output } = await runCommand(t, ['import', file], server.env);
+    assert.equal(code, 0, output);
+    assert.match(output, /1 added, 0 changed, 4 unchanged, 1 removed/);
+    const [places, basemap] = await answers();
+    assert.match(JSON.stringify(places), /Posy/);
+    assert.doesNotMatch(JSON.stringify(places), /Shop101/);
+    assert.deepEqual(
+      basemap.features.map(({ properties }) => properties.name),
+      ['Oak Street'],
+    );
+  });
+});
