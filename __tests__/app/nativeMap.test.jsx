@@ -12,7 +12,6 @@ import { Share } from 'react-native';
 import App from '../../App';
 import { packPlaces } from '../../domain/packed';
 import { api } from '../../src/api/client';
-import * as config from '../../src/config';
 import { store } from '../../src/store';
 import { placeSelected } from '../../src/store/slices/mapSlice';
 
@@ -30,6 +29,8 @@ jest.mock('../../src/config', () => ({
   API_URL: 'http://127.0.0.1',
   MAPBOX_TOKEN: '',
 }));
+
+const config = jest.requireMock('../../src/config');
 
 const HERE = { latitude: 39.812345, longitude: -98.581234, accuracy: 20 };
 const VET = {
@@ -108,15 +109,13 @@ async function openMap() {
   });
   const bounds = { sw: [-98.59, 39.805], ne: [-98.57, 39.82] };
   act(() =>
-    screen
-      .UNSAFE_getByType(Mapbox.MapView)
-      .props.onCameraChanged({
-        properties: {
-          center: [HERE.longitude, HERE.latitude],
-          zoom: 15,
-          bounds,
-        },
-      }),
+    screen.UNSAFE_getByType(Mapbox.MapView).props.onCameraChanged({
+      properties: {
+        center: [HERE.longitude, HERE.latitude],
+        zoom: 15,
+        bounds,
+      },
+    }),
   );
   await waitFor(() =>
     expect(withId(ShapeSource, 'places').props.shape.features).toHaveLength(1),
