@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import {
+  describeSummary,
+  importExtracts,
+} from '../../backend/importer/index.js';
 import { boxContains, cellAt, cellBox, cellId } from '../../domain/cells.js';
 import {
   importElements,
   near,
   node,
   outline,
+  saveExtract,
   shops,
+  xmlText,
   TOWN,
 } from '../support/extracts.js';
 import { eachDatabase, startTestServer } from '../support/index.js';
@@ -84,6 +90,14 @@ eachDatabase('The base map', ({ startTestServer: start }) => {
     await load(street(1, 'primary', 'Old Road'), 2021);
     await load(street(1, 'primary', 'New Road'), 2023);
     await load([], 2024);
+    await load(
+      outline(
+        2,
+        { shop: 'garden_centre', leisure: 'garden', name: 'Posy' },
+        SPOT,
+      ),
+      2025,
+    );
     await load(street(1, 'primary', 'Older Road'), 2020);
     assert.deepEqual(await namesAt(server, SPOT), ['New Road']);
   });
@@ -110,6 +124,22 @@ test('streets and lakes are cut at the edges of each cell that they cross', asyn
     for (let i = 0; i < numbers.length; i += 2)
       assert.ok(boxContains(grown, { lon: numbers[i], lat: numbers[i + 1] }));
   }
+});
+
+test('an extract with no base map still gives its shops, and the summary says so', async t => {
+  const server = await startTestServer(t);
+  const file = saveExtract(
+    t,
+    xmlText([...shops(1), ...street(1, 'primary', 'Main Street')]),
+  );
+  const summary = await importExtracts(server.db, [file], {
+    withBasemap: false,
+  });
+  assert.match(
+    describeSummary(summary),
+    /1 added.*\n.*Streets, water and parks were skipped/,
+  );
+  assert.deepEqual(await namesAt(server, SPOT), []);
 });
 
 test('a shape stretched by a stray node is left out', async t => {

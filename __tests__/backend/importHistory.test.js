@@ -9,6 +9,7 @@ import {
   near,
   node,
   OTHER_TOWN,
+  outline,
   overpassText,
   placeNamed,
   saveExtract,
@@ -72,14 +73,19 @@ eachDatabase('One import after another', ({ openTestDatabase }) => {
   test('a query for one kind removes no other kind, but a whole map does', async t => {
     const cafes = shops(2, { firstId: 201, tags: { amenity: 'cafe' } });
     const { load } = await startWith(t, [...TEN, ...cafes]);
-    assert.equal((await load(TEN)).removed, 0);
+    const garden = outline(9, {
+      shop: 'books',
+      leisure: 'garden',
+      name: 'Posy',
+    });
+    assert.equal((await load([...TEN, ...garden])).removed, 0);
     const street = {
       type: 'way',
       id: 1,
       tags: { highway: 'residential' },
       nodeIds: [101, 102],
     };
-    assert.equal((await load([...TEN, street])).removed, 2);
+    assert.equal((await load([...TEN, ...garden, street])).removed, 2);
   });
 
   test('a shop stays while another import holds it', async t => {

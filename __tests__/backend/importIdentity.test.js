@@ -137,6 +137,17 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
     assert.equal((await findPlace(db, id)).osmId, 'node/5');
   });
 
+  test('keeps its id when it moves next door and a new tenant takes its node', async t => {
+    const { db, load } = await town(t, [node(1, vet('Elm Vet'))]);
+    const { id } = await placeNamed(db, 'Elm Vet');
+    const { added, removed } = await load([
+      node(1, { shop: 'florist', name: 'Posy' }),
+      node(2, vet('Elm Vet'), near(40)),
+    ]);
+    assert.deepEqual([added, removed], [1, 0]);
+    assert.equal((await findPlace(db, id)).osmId, 'node/2');
+  });
+
   test('files from an editor may use one id in two towns', async t => {
     const { db } = await town(t, [
       node(-1, vet('Elm Vet')),

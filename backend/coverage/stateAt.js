@@ -13,13 +13,15 @@ const SHORE_REACHES = [0.002, 0.005, 0.01, 0.02, 0.05, 0.1, 0.2, 0.5];
 
 let outlines;
 const tileStates = new Map();
+const homeDegrees = new Map();
 
 // Loaded on first use, so commands that place nothing do not wait for it.
 function loadOutlines() {
-  const { iso1A2Code } = require('@rapideditor/country-coder');
+  const { iso1A2Code, iso1A2Codes } = require('@rapideditor/country-coder');
   return {
     states: whichPolygon({ features: stateFeatures() }),
     countryAt: (lon, lat) => iso1A2Code([lon, lat], { level: 'territory' }),
+    countriesIn: iso1A2Codes,
   };
 }
 
@@ -35,6 +37,18 @@ function isAllUs(lon, lat, reach) {
   return steps.every(dx =>
     steps.every(dy => outlines.countryAt(lon + dx, lat + dy) === 'US'),
   );
+}
+
+/** No foreign land is in or beside this square degree, so the states alone decide. */
+function isFarFromAbroad(lon, lat) {
+  const [x, y] = [Math.floor(lon), Math.floor(lat)];
+  const key = y * 360 + x;
+  if (!homeDegrees.has(key)) {
+    const box = square(x + 0.5, y + 0.5, 0.5 + BORDER_MARGIN);
+    const codes = outlines.countriesIn(box).filter(code => code !== 'UN');
+    homeDegrees.set(key, codes.join() === 'US');
+  }
+  return homeDegrees.get(key);
 }
 
 function nearestState(lon, lat) {
@@ -55,7 +69,9 @@ function stateOfTile(lon, lat) {
     const reach = 0.5 / TILES_PER_DEGREE + BORDER_MARGIN;
     const touched = outlines.states.bbox(square(...middle, reach));
     const codes = new Set(touched.map(state => state.code));
-    const isSettled = codes.size === 1 && isAllUs(...middle, reach);
+    const isSettled =
+      codes.size === 1 &&
+      (isFarFromAbroad(lon, lat) || isAllUs(...middle, reach));
     tileStates.set(key, isSettled ? touched[0].code : null);
   }
   return tileStates.get(key);
@@ -72,6 +88,7 @@ export function stateAt({ lat, lon }, claimedState = null) {
   if (settled) return settled;
 
   const inside = outlines.states([lon, lat])?.code;
+  if (inside && isFarFromAbroad(lon, lat)) return inside;
   const isUs = outlines.countryAt(lon, lat) === 'US';
   if (!inside && !isUs) return null;
   if (inside && isUs) return inside;

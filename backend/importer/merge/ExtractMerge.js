@@ -14,7 +14,7 @@ import {
   serialsOf,
 } from './history.js';
 import { Matcher } from './Matcher.js';
-import { isWithinReach, Reach } from './Reach.js';
+import { hasStreets, isWithinReach, Reach } from './Reach.js';
 import { SerialSet } from './SerialSet.js';
 
 const BATCH_SIZE = 5000;
@@ -267,6 +267,7 @@ export class ExtractMerge {
     if (
       !isCitySized ||
       sceneryCount === 0 ||
+      (inherited.length > 0 && !hasStreets(this.#extract)) ||
       outdating.some(newer => newer.basemaps.length > 0)
     )
       return inherited;

@@ -4,6 +4,14 @@ import { boxContains } from '../../../domain/cells.js';
 const MARGIN_DEGREES = 0.02;
 const VARIED_CATEGORIES = 4;
 
+/** Streets mark a whole map. A query for shops can still catch a garden or a pond. */
+export function hasStreets(extract) {
+  for (const { properties } of extract.scenery()) {
+    if (properties.kind === 'street') return true;
+  }
+  return false;
+}
+
 /** The area and the kinds of business that a file speaks for. */
 export class Reach {
   #hull = [180, 90, -180, -90];
@@ -20,17 +28,16 @@ export class Reach {
     this.#categories.add(categoryId);
   }
 
-  of({ bounds, sceneryCount, isCitySized }) {
+  of(extract) {
     return {
       box:
-        bounds ??
+        extract.bounds ??
         this.#hull.map(
           (edge, index) =>
             edge + (index < 2 ? -MARGIN_DEGREES : MARGIN_DEGREES),
         ),
       categories: [...this.#categories],
-      // Streets mark a whole map, as against a query for some kinds of shop.
-      isWholeMap: sceneryCount > 0 || !isCitySized,
+      isWholeMap: !extract.isCitySized || hasStreets(extract),
     };
   }
 }

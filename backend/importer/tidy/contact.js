@@ -26,7 +26,7 @@ function plainUsPhone(text) {
 }
 
 function phonesIn(text) {
-  // Nearly every number is plain, and the library takes 100 times as long.
+  // Nearly every number is plain, and the library is far slower.
   const plain = plainUsPhone(
     LETTERED_PHONE.test(text) ? dialLetters(text) : text,
   );
