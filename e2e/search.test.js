@@ -39,7 +39,7 @@ const startTown = async (t, extraShops = []) =>
   (await serveShops(t, [...SHOPS, ...extraShops])).server;
 
 async function searchFor(page, text) {
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: /^Search shops/ }).click();
   await retype(page, text);
 }
 
