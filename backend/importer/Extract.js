@@ -44,31 +44,34 @@ export class Extract {
 
   async read(progress) {
     const file = await openSource(this.#source, progress);
-    const unlocated = new Spool();
+    const unlocated = { sites: new Spool(), scenery: new Spool() };
     let reader;
     try {
       reader = await openReader(file);
       this.isCitySized = reader.withBasemap &&= this.isCitySized;
-      await this.#readItems(reader, unlocated, file.size, progress);
+      await this.#scan(reader, unlocated, file.size, progress);
+      const { sites, scenery } = unlocated;
+      await this.#locate(
+        reader,
+        this.isCitySized ? [sites, scenery] : [sites],
+        progress,
+      );
     } finally {
       await reader?.close();
-      unlocated.close();
+      Object.values(unlocated).forEach(spool => spool.close());
       closeSync(file.fd);
     }
     this.leftOut.duplicates = mergeDuplicates(this.findings);
   }
 
-  async #readItems(reader, unlocated, size, progress) {
-    let waiting = 0;
+  async #scan(reader, unlocated, size, progress) {
     const { dataTime, bounds } = await reader.scan(
       item => {
-        if (item.kind === 'scenery' && !this.#hasRoomForScenery()) {
-          reader.withBasemap = false;
-          return;
-        }
-        if (!item.parts) return this.#keep(item);
-        unlocated.push(item);
-        waiting++;
+        const isScenery = item.kind === 'scenery';
+        if (isScenery && ++this.#sceneryOffered > MAX_SCENERY)
+          this.isCitySized = reader.withBasemap = false;
+        else if (!item.parts) this.#keep(item);
+        else unlocated[isScenery ? 'scenery' : 'sites'].push(item);
       },
       bytes => progress('Reading', bytes, size),
     );
@@ -76,18 +79,21 @@ export class Extract {
     const isPlausible = dataTime > OSM_FOUNDED && dataTime < Date.now() + DAY;
     this.dataTime = isPlausible ? new Date(dataTime).toISOString() : null;
     this.bounds = bounds ?? null;
-
-    let located = 0;
-    progress('Placing', located, waiting);
-    await locateParts(reader, unlocated, item => {
-      this.#keep(item);
-      if (++located % 5000 === 0) progress('Placing', located, waiting);
-    });
   }
 
-  #hasRoomForScenery() {
-    this.isCitySized &&= ++this.#sceneryOffered <= MAX_SCENERY;
-    return this.isCitySized;
+  async #locate(reader, spools, progress) {
+    const items = {
+      *[Symbol.iterator]() {
+        for (const spool of spools) yield* spool;
+      },
+    };
+    const total = spools.reduce((sum, spool) => sum + spool.length, 0);
+    let located = 0;
+    progress('Placing', located, total);
+    await locateParts(reader, items, item => {
+      this.#keep(item);
+      if (++located % 5000 === 0) progress('Placing', located, total);
+    });
   }
 
   #keep(item) {

@@ -43,6 +43,10 @@ export class Spool {
     this.#pending = [];
   }
 
+  get length() {
+    return this.#chunkLengths.length * this.#chunkSize + this.#pending.length;
+  }
+
   *chunks() {
     let position = 0;
     for (const length of this.#chunkLengths) {

@@ -7,7 +7,7 @@ import { WorkerPool } from './WorkerPool.js';
 // Below this, starting threads takes longer than reading the file.
 const BYTES_PER_WORKER = 4 * 2 ** 20;
 const MAX_WORKERS = 4;
-const BLOBS_PER_JOB = 4;
+const BLOBS_PER_JOB = 2;
 const JOBS_AHEAD = MAX_WORKERS * 3;
 
 const workersFor = ({ size }) =>
