@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     fontWeight: '500',
   },
-  action: { maxWidth: '40%', justifyContent: 'center' },
+  action: { maxWidth: '50%', justifyContent: 'center' },
   actionLabel: {
     fontWeight: '700',
     textAlign: 'center',

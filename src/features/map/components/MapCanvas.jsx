@@ -42,6 +42,15 @@ const viewOf = ({ center: [lon, lat], zoom, bounds: { sw, ne } }) => ({
   box: [...sw, ...ne],
 });
 
+// Mapbox names no layer in a press, but reports a place with an icon twice.
+function iconsBeforeDots(features) {
+  const ids = features.map(({ properties }) => properties.id);
+  const icons = features.filter(
+    (_, index) => ids[index] && ids.indexOf(ids[index]) !== index,
+  );
+  return icons.length > 0 ? icons : features;
+}
+
 function MapboxCanvas({
   initialCamera,
   destination,
@@ -95,7 +104,7 @@ function MapboxCanvas({
 
   const featuresPressed = useCallback(({ features, coordinates }) => {
     latest.current.onPress({
-      features,
+      features: iconsBeforeDots(features),
       point: { lat: coordinates.latitude, lon: coordinates.longitude },
     });
   }, []);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { wrapLongitude } from '../../../../domain/cells';
 import { PIN_IMAGES } from '../../../assets/pins';
 import { useTheme } from '../../../theme';
-import { baseLayers } from '../data/baseLayers';
+import { withBaseMap } from '../data/baseLayers';
 import { moveDuration } from '../data/camera';
 import { collection } from '../data/features';
 import { SOURCE_OPTIONS, TAPPABLE_LAYERS } from '../data/layers';
@@ -99,10 +99,7 @@ function MapLibreCanvas({
   const [view, setView] = useState(null);
   const [drawn] = useState(() => ({ sources: new Map(), layers: new Map() }));
   const allSources = { ...useBaseMap(view), ...sources };
-  const allLayers = useMemo(
-    () => [...baseLayers(theme), ...layers],
-    [theme, layers],
-  );
+  const allLayers = useMemo(() => withBaseMap(theme, layers), [theme, layers]);
 
   const emit = useEffectEvent((name, value) => handlers[name]?.(value));
   const start = useEffectEvent(() =>

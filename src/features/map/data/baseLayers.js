@@ -9,7 +9,7 @@ const COLORS = {
     border: '#b6bfcc',
     park: '#cfe8c6',
     street: '#ffffff',
-    streetEdge: '#dad9d4',
+    streetEdge: '#cfcdc6',
     motorway: '#fbdf9d',
     path: '#e3e1da',
     label: '#5d6877',
@@ -73,7 +73,8 @@ const line = (id, source, filter, color, width, rest) =>
     ...rest,
   });
 
-export function baseLayers({ isDark, colors: { mapHalo } }) {
+/** The app's own layers, with the base map around them. */
+export function withBaseMap({ isDark, colors: { mapHalo } }, ownLayers) {
   const colors = COLORS[isDark ? 'dark' : 'light'];
   const roads = ['all', isKind('street'), ['<=', RANK, 3]];
   const label = (id, source, filter, color, layout, rest) =>
@@ -91,7 +92,17 @@ export function baseLayers({ isDark, colors: { mapHalo } }) {
       },
       ...rest,
     });
-  return [
+  const streetNames = (id, ranks, spacing) =>
+    label(
+      id,
+      'town',
+      ['all', isKind('street'), ranks],
+      colors.label,
+      { 'symbol-placement': 'line', 'symbol-spacing': spacing },
+      { minzoom: 13.5 },
+    );
+  const abovePins = ownLayers.findIndex(({ id }) => id === 'pins') + 1;
+  const under = [
     {
       id: 'ground',
       type: 'background',
@@ -146,18 +157,7 @@ export function baseLayers({ isDark, colors: { mapHalo } }) {
       { 'text-max-width': 7, 'text-padding': 12 },
       { minzoom: 14 },
     ),
-    label(
-      'street-names',
-      'town',
-      roads,
-      colors.label,
-      {
-        'symbol-placement': 'line',
-        'symbol-spacing': 220,
-        'symbol-sort-key': RANK,
-      },
-      { minzoom: 13.5 },
-    ),
+    streetNames('street-names', ['==', RANK, 3], 220),
     label(
       'city-names',
       'town',
@@ -179,5 +179,12 @@ export function baseLayers({ isDark, colors: { mapHalo } }) {
       },
       { minzoom: 2.8, maxzoom: 9 },
     ),
+  ];
+  return [
+    ...under,
+    ...ownLayers.slice(0, abovePins),
+    // Higher layers win collisions, so a crowded map still names its main streets.
+    streetNames('main-street-names', ['<', RANK, 3], 420),
+    ...ownLayers.slice(abovePins),
   ];
 }
