@@ -43,7 +43,10 @@ function precompress(file) {
 
 if (!stampMatches(stampFile, sources)) {
   console.log('Building the app. The first build takes about a minute.');
-  runExpo(['export', '--platform', 'web', '--output-dir', webDir]);
+  // The settings in .env files are for phone builds, whose API is elsewhere.
+  runExpo(['export', '--platform', 'web', '--output-dir', webDir], {
+    EXPO_NO_DOTENV: '1',
+  });
   copyFileSync(
     inRoot('node_modules/maplibre-gl/dist', MAP_WORKER),
     path.join(webDir, MAP_WORKER),

@@ -9,30 +9,11 @@ const MAX_SOURCE_LENGTH = 100;
 const PLACES_NAMED = 3;
 const MOST_ROWS_LOST = 1 / 5;
 
-const locationKey = ({
-  name,
-  street,
-  city,
-  state,
-  zip,
-  phones,
-  website,
-  lat,
-  lon,
-  osmId,
-}) =>
-  JSON.stringify([
-    name,
-    street,
-    city,
-    state,
-    zip,
-    phones,
-    website,
-    lat,
-    lon,
-    osmId,
-  ]);
+const LOCATION_FIELDS =
+  'name street city state zip phones website lat lon osmId'.split(' ');
+
+const locationKey = row =>
+  JSON.stringify(LOCATION_FIELDS.map(field => row[field]));
 
 /** By name, so that the wrong file is caught even if it is as long. */
 function countLost(earlierRows, rows) {
