@@ -105,6 +105,7 @@ test('Overpass "out center", "out geom" and "out bb" place a way without its nod
     db,
     overpassText([
       { type: 'way', id: 1, tags: books('Ash'), center: TOWN },
+      { type: 'area', id: 2400000001, tags: books('Ash') },
       { type: 'way', id: 2, tags: books('Birch'), geometry: [low, null, high] },
       {
         type: 'way',
@@ -158,6 +159,7 @@ test('a bad file gives one clear error and changes nothing', async t => {
     ],
     ['<html><head><title>502</title></head></html>', /web page/],
     ['{"type":"FeatureCollection","features":[]}', /GeoJSON/],
+    [overpassText([{ ...MIXED[0], type: 'Node' }]), /type of element 1 /],
     ['{"error":"no"}', /no "elements"/],
     ['<osmChange version="0.6"/>', /root is <osmChange>/],
     ['name,lat,lon\n', /not an OpenStreetMap extract/],

@@ -60,6 +60,14 @@ function toElement(raw) {
   };
 }
 
+// Overpass also writes areas and counts, which have no geometry of this kind.
+function refuseMistyped(raw) {
+  if (!raw?.lat && !raw?.nodes && !raw?.members) return;
+  throw new ExtractError(
+    `it is damaged: the type of element ${checkedId(raw.id)} is not "node", "way" or "relation".`,
+  );
+}
+
 /** A streaming parser of Overpass JSON: `write(text)`, then `end()` -> the header. */
 export function overpassParser(onElement) {
   const parser = new JSONParser({ paths: PATHS, keepStack: false });
@@ -94,6 +102,7 @@ export function overpassParser(onElement) {
         if (depth === 1) readTopLevel(key, value);
         else if (ELEMENT_TYPES.includes(value?.type))
           onElement(toElement(value));
+        else refuseMistyped(value);
       }
       found = [];
       if (damage) throw damage;
