@@ -236,4 +236,20 @@ describe('the map', { skip: needsBrowser }, () => {
     await page.getByRole('button', { name: 'Retry' }).click();
     await waitForPin(page, 'Fern Café');
   });
+
+  test('without WebGL the app says so, and the rest still works', async t => {
+    const { server } = await serveShops(t, [{ ...HERE, name: 'Fern Café' }]);
+    const page = await openApp(t, server, {
+      location: HERE,
+      prepare: opened =>
+        opened.addInitScript(() => {
+          HTMLCanvasElement.prototype.getContext = () => null;
+        }),
+    });
+    await page.getByText('The map cannot be drawn').waitFor();
+    await page.getByRole('tab', { name: 'Top lists' }).click();
+    await page.getByRole('button', { name: 'Cafés' }).click();
+    await page.getByRole('button', { name: /Fern Café/ }).click();
+    await page.getByRole('dialog', { name: 'Fern Café' }).waitFor();
+  });
 });

@@ -1,7 +1,14 @@
 // The map adapter's browser side. MapCanvas.jsx describes the props.
 import { Asset } from 'expo-asset';
 import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  Component,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { wrapLongitude } from '../../../../domain/cells';
 import { PIN_IMAGES } from '../../../assets/pins';
@@ -18,9 +25,6 @@ import './MapCanvas.css';
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 const TAP_REACH = 10;
-const HAS_WEBGL = Boolean(
-  document.createElement('canvas').getContext('webgl2'),
-);
 
 const toPoint = ({ lat, lng }) => ({ lat, lon: wrapLongitude(lng) });
 
@@ -29,6 +33,11 @@ const viewOf = map => ({
   zoom: map.getZoom(),
   box: map.getBounds().toArray().flat(),
 });
+
+async function addPinImage(map, id) {
+  const { data } = await map.loadImage(Asset.fromModule(PIN_IMAGES[id]).uri);
+  if (!map.hasImage(id)) map.addImage(id, data, { pixelRatio: 3 });
+}
 
 function createMap(container, { lat, lon, zoom }, sourceIds) {
   const sources = Object.fromEntries(
@@ -51,10 +60,11 @@ function createMap(container, { lat, lon, zoom }, sourceIds) {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.setMissingStyleImageResolver(async id => {
-    const { data } = await map.loadImage(Asset.fromModule(PIN_IMAGES[id]).uri);
-    if (!map.hasImage(id)) map.addImage(id, data, { pixelRatio: 3 });
-  });
+  // Each tile asks for the pins it lacks, so most are asked for many times.
+  const loads = {};
+  map.setMissingStyleImageResolver(
+    id => (loads[id] ??= addPinImage(map, id).finally(() => delete loads[id])),
+  );
   return map;
 }
 
@@ -91,6 +101,7 @@ function MapLibreCanvas({
   sources,
   layers,
   coveredHeight = 0,
+  isLoading = false,
   ...handlers
 }) {
   const theme = useTheme();
@@ -98,7 +109,11 @@ function MapLibreCanvas({
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
   const [drawn] = useState(() => ({ sources: new Map(), layers: new Map() }));
-  const allSources = { ...useBaseMap(view), ...sources };
+  const [hasDrawnPlaces, setDrawnPlaces] = useState(false);
+  const allSources = {
+    ...useBaseMap(hasDrawnPlaces ? view : null),
+    ...sources,
+  };
   const allLayers = useMemo(() => withBaseMap(theme, layers), [theme, layers]);
 
   const emit = useEffectEvent((name, value) => handlers[name]?.(value));
@@ -141,6 +156,14 @@ function MapLibreCanvas({
     }
   });
 
+  // The map has one worker, and at launch the places get it before the base map.
+  useEffect(() => {
+    if (!map || isLoading || hasDrawnPlaces) return undefined;
+    const idle = map.on('idle', () => setDrawnPlaces(true));
+    map.triggerRepaint();
+    return () => idle.unsubscribe();
+  }, [map, isLoading, hasDrawnPlaces]);
+
   const moveTo = useEffectEvent(({ lat, lon, zoom }) => {
     map.resize();
     map.easeTo({
@@ -157,9 +180,16 @@ function MapLibreCanvas({
   return <View ref={container} testID="map" style={styles.map} />;
 }
 
-export function MapCanvas(props) {
-  if (HAS_WEBGL) return <MapLibreCanvas {...props} />;
-  return <MapUnavailable reason="This browser has WebGL turned off." />;
+// An error boundary, since maplibre throws where it cannot have WebGL.
+export class MapCanvas extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+
+  render() {
+    if (!this.state.hasFailed) return <MapLibreCanvas {...this.props} />;
+    return <MapUnavailable reason="This browser may have WebGL turned off." />;
+  }
 }
 
 const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -28,16 +28,20 @@ function townCells(view) {
   return cellsCovering(view.box, view.zoom >= PINS_ZOOM ? 0 : MAIN_ROADS.level);
 }
 
-/** The sources of the browser's base map. */
+/** The sources of the browser's base map. With no view, it loads nothing. */
 export function useBaseMap(view) {
+  const { shown, isLoading } = useCells(
+    townCells(view).map(townQuery),
+    replaceWhenLoaded,
+  );
   const { data: states } = useQuery({
     queryKey: ['basemap', 'country'],
     queryFn: async () =>
       (await Promise.all(COUNTRY_CELLS.map(fetchFeatures))).flat(),
+    enabled: view !== null && !isLoading,
     staleTime: Infinity,
     structuralSharing: false,
   });
-  const { shown } = useCells(townCells(view).map(townQuery), replaceWhenLoaded);
   const country = useMemo(() => collection(states ?? []), [states]);
   const town = useMemo(() => collection([...shown.values()].flat()), [shown]);
   return { country, town };

@@ -106,6 +106,7 @@ export function MapScreen({ navigation }) {
           selected ? heights.resting - SEARCH_HEIGHT - insets.top : 0
         }
         creditOffset={creditOffset}
+        isLoading={content.isLoading}
         onViewChange={settled => dispatch(viewSettled(settled))}
         onGesture={camera.onGesture}
         onPress={mapPressed}
