@@ -9,7 +9,7 @@ import { mergeDuplicates } from './tidy/duplicates.js';
 import { sceneryGeometry, siteBox } from './tidy/geometry.js';
 import { seaFeature } from './tidy/sea.js';
 
-const MAX_SCENERY = 750_000;
+const MAX_SCENERY = 400_000;
 // Tools that strip edit times leave 1970 behind.
 const OSM_FOUNDED = Date.parse('2004-08-09');
 const DAY = 86_400_000;
