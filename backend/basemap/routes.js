@@ -22,7 +22,7 @@ export function basemapRoutes({ db }) {
       ...(detail === COUNTRY_DETAIL ? cells.flatMap(outlinesIn) : []),
       ...(await findTiles(db, cells)),
     ];
-    sendPublic(
+    await sendPublic(
       req,
       res,
       `{"type":"FeatureCollection","features":[${features.join(',')}]}`,
