@@ -1,16 +1,6 @@
 import { splitHouseNumber } from '../../domain/search/streets.js';
 import { bandOf, keyWords, termOf } from './terms.js';
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!key) continue;
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
+import { groupBy } from '../groupBy.js';
 
 function addressOf({ street: line, city, state, zip, lat, lon }) {
   const { house, street } = splitHouseNumber(line ?? '');

@@ -1,8 +1,8 @@
-import { cellBox, cellsCovering } from '../../domain/cells.js';
+import { cellsCovering } from '../../domain/cells.js';
 import { boxAround } from '../../domain/distance.js';
 import { splitHouseNumber } from '../../domain/search/streets.js';
 import { parseQuery } from '../../domain/search/words.js';
-import { cellKey } from '../places/index.js';
+import { keyOfCell } from '../places/index.js';
 import { findAnywhere, findInCells } from './queries.js';
 import { rankAddresses } from './ranking.js';
 import { keyWords, termOf } from './terms.js';
@@ -15,12 +15,7 @@ const TRAILING_ZIP = /^(.*[a-z].*?)[ ,]+(\d{5})(?:-\d{4})?$/i;
 function cellKeysAround(point) {
   const box = boxAround(point, NEARBY_MILES);
   // Only near a pole, where there are no addresses, is the box this wide.
-  return cellsCovering(box)
-    .slice(0, MAX_NEARBY_CELLS)
-    .map(cell => {
-      const [lon, lat] = cellBox(cell);
-      return cellKey({ lat, lon });
-    });
+  return cellsCovering(box).slice(0, MAX_NEARBY_CELLS).map(keyOfCell);
 }
 
 async function lookUp(db, text, near) {

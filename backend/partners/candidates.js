@@ -1,18 +1,15 @@
-import { cellBox, cellsCovering } from '../../domain/cells.js';
+import { cellsCovering } from '../../domain/cells.js';
 import { METRES_PER_MILE, boxAround } from '../../domain/distance.js';
 import { foldText } from '../../domain/text.js';
 import { ownDomain } from '../ownership/index.js';
-import { cellKey } from '../places/index.js';
+import { keyOfCell } from '../places/index.js';
 import { SAME_SPOT_METRES, describe, tellingWords } from './matching.js';
 import { entryBatches, inBatches, lookUpPlaces } from './queries.js';
 
 function cellKeysAround(row) {
   if (row.lat === null) return [];
   return cellsCovering(boxAround(row, SAME_SPOT_METRES / METRES_PER_MILE)).map(
-    cell => {
-      const [west, south, east, north] = cellBox(cell);
-      return cellKey({ lat: (south + north) / 2, lon: (west + east) / 2 });
-    },
+    keyOfCell,
   );
 }
 

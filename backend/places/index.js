@@ -1,4 +1,4 @@
-export { cellKey } from './keys.js';
+export { cellKey, keyOf as keyOfCell } from './keys.js';
 export {
   findPlace,
   findPlaces,

@@ -1,10 +1,11 @@
-import { cellBox, cellsCovering } from '../../../domain/cells.js';
+import { cellsCovering } from '../../../domain/cells.js';
 import {
   boxAround,
   metresBetween,
   METRES_PER_MILE,
 } from '../../../domain/distance.js';
-import { cellKey } from '../../places/index.js';
+import { groupBy } from '../../groupBy.js';
+import { cellKey, keyOfCell } from '../../places/index.js';
 import { keyOfOsmId } from '../read/elements.js';
 import { isSameBusiness } from './sameBusiness.js';
 import { SerialSet } from './SerialSet.js';
@@ -15,24 +16,11 @@ const REDRAWN_METRES = 120;
 const MOVED_METRES = 40_000;
 const CELLS_PER_QUERY = 200;
 
-function groupBy(values, keyOf) {
-  const groups = new Map();
-  for (const value of values) {
-    const key = keyOf(value);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(value);
-  }
-  return groups;
-}
-
 const surroundings = point =>
   boxAround(point, REDRAWN_METRES / METRES_PER_MILE);
 
 function cellKeysNear(point) {
-  return cellsCovering(surroundings(point)).map(cell => {
-    const [lon, lat] = cellBox(cell);
-    return cellKey({ lon, lat });
-  });
+  return cellsCovering(surroundings(point)).map(keyOfCell);
 }
 
 const continues = (entry, facts) =>
