@@ -8,15 +8,12 @@ const foldersIn = parent =>
     .filter(entry => entry.isDirectory())
     .map(entry => entry.name);
 
-const onlyThroughIndex = (side, parent, features) =>
-  features.map(feature => ({
-    target: [`./${side}/!(features)/**`, `./${parent}/*.js`]
-      .filter(target => side !== parent || target.endsWith('.js'))
-      .concat(`./${parent}/!(${feature})/**`),
-    from: `./${parent}/${feature}`,
-    except: ['./index.js'],
-    message: 'Reach another feature through its index file.',
-  }));
+const throughIndex = (target, from, ...otherDoors) => ({
+  target,
+  from,
+  except: ['./index.js', ...otherDoors],
+  message: 'Reach another feature through its index file.',
+});
 
 const backendFeatures = foldersIn('backend').filter(
   folder => !['commands', 'data'].includes(folder),
@@ -26,8 +23,20 @@ const zones = [
   { target: './domain', from: ['./src', './backend'] },
   { target: './src', from: './backend' },
   { target: './backend', from: './src' },
-  ...onlyThroughIndex('src', 'src/features', foldersIn('src/features')),
-  ...onlyThroughIndex('backend', 'backend', backendFeatures),
+  ...foldersIn('src/features').map(feature =>
+    throughIndex(
+      ['./src/!(features)/**', `./src/features/!(${feature})/**`],
+      `./src/features/${feature}`,
+    ),
+  ),
+  ...backendFeatures.flatMap(feature => [
+    throughIndex(
+      [`./backend/!(${feature})/**`, './backend/!(app).js'],
+      `./backend/${feature}`,
+    ),
+    // Routes stay out of the index, so commands and workers do not load Express.
+    throughIndex('./backend/app.js', `./backend/${feature}`, './routes.js'),
+  ]),
 ];
 
 export default [

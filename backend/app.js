@@ -1,7 +1,7 @@
 import express from 'express';
-import { authRoutes } from './auth/index.js';
-import { basemapRoutes } from './basemap/index.js';
-import { geocodeRoutes } from './geocode/index.js';
+import { authRoutes } from './auth/routes.js';
+import { basemapRoutes } from './basemap/routes.js';
+import { geocodeRoutes } from './geocode/routes.js';
 import {
   allowOrigins,
   answerFailure,
@@ -13,11 +13,12 @@ import {
   securityHeaders,
   serveWebApp,
 } from './http/index.js';
-import { membershipRoutes } from './membership/index.js';
-import { hasPlaces, placesRoutes } from './places/index.js';
-import { recommendationsRoutes } from './recommendations/index.js';
-import { reportsRoutes } from './reports/index.js';
-import { reviewRoutes } from './review/index.js';
+import { membershipRoutes } from './membership/routes.js';
+import { hasPlaces } from './places/index.js';
+import { placesRoutes } from './places/routes.js';
+import { recommendationsRoutes } from './recommendations/routes.js';
+import { reportsRoutes } from './reports/routes.js';
+import { reviewRoutes } from './review/routes.js';
 
 // A pan asks for dozens of cells, and many phones can share one address.
 const PRODUCTION_REQUESTS_PER_MINUTE = 6000;

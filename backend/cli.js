@@ -1,12 +1,6 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
-import * as importOwners from './commands/import-owners.js';
-import * as importExtracts from './commands/import.js';
-import * as resetPassword from './commands/reset-password.js';
-import * as reviewer from './commands/reviewer.js';
-import * as serve from './commands/serve.js';
-import * as start from './commands/start.js';
 import { isDatabaseOutage, usingDatabase } from './db/index.js';
 import { UserError } from './errors.js';
 import { hasPlaces } from './places/index.js';
@@ -37,15 +31,59 @@ function describeFailure(error) {
   return error.stack;
 }
 
+// A command loads only its own code, which is most of a short run's time.
+const runs =
+  (name, database = withDatabase) =>
+  async (...values) => {
+    const { run } = await import(`./commands/${name}.js`);
+    await run(database, ...values);
+  };
+
 const program = new Command('independent-shop-map').description(
   'A map of locally owned US businesses, with ownership flags.',
 );
-for (const command of [start, serve, importExtracts, importOwners]) {
-  command.register(program, withDatabase);
-}
-for (const command of [reviewer, resetPassword]) {
-  command.register(program, withShownDatabase);
-}
+program
+  .command('start')
+  .description('serve the app, API and reviewer page, with local stand-ins')
+  .argument('[extracts...]', 'OpenStreetMap files or URLs to import first')
+  .action(runs('start'));
+program
+  .command('serve')
+  .description('serve in production, with no stand-ins and no sample town')
+  .action(runs('serve'));
+program
+  .command('import')
+  .description(
+    'import OpenStreetMap extracts: PBF, XML, gzipped XML or Overpass JSON',
+  )
+  .argument('<extracts...>', 'files or URLs')
+  .action(runs('import'));
+program
+  .command('import-owners')
+  .description('import a partner’s CSV list of locations and their owners')
+  .argument(
+    '<file>',
+    'a CSV with name, owner, status and where each location is',
+  )
+  .requiredOption(
+    '--source <name>',
+    'the name on place cards; importing it again replaces its rows',
+  )
+  .option(
+    '--force',
+    'replace the list even if over a fifth of its rows are gone',
+  )
+  .action(runs('import-owners'));
+program
+  .command('reviewer')
+  .description('make a reviewer, with a new random password')
+  .argument('<email>', 'an existing account loses its password and sessions')
+  .action(runs('reviewer', withShownDatabase));
+program
+  .command('reset-password')
+  .description('give an e-mail account a new random password')
+  .argument('<email>', 'the account, which is signed out everywhere')
+  .action(runs('reset-password', withShownDatabase));
 
 try {
   await program.parseAsync();

@@ -1,3 +1,2 @@
 export { issuePassword, makeReviewer } from './accounts.js';
 export { optionalUser, requireReviewer, requireUser } from './guards.js';
-export { authRoutes } from './routes.js';

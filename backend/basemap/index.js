@@ -1,2 +1,1 @@
-export { basemapRoutes } from './routes.js';
 export { removeBasemap, saveBasemap } from './queries.js';

@@ -31,33 +31,16 @@ function printSection(title, rows) {
   console.log(`${title}:\n${lines.join('\n')}`);
 }
 
-export function register(program, withDatabase) {
-  program
-    .command('import-owners')
-    .description('import a partner’s CSV list of locations and their owners')
-    .argument(
-      '<file>',
-      'a CSV with name, owner, status and where each location is',
-    )
-    .requiredOption(
-      '--source <name>',
-      'the name on place cards; importing it again replaces its rows',
-    )
-    .option(
-      '--force',
-      'replace the list even if over a fifth of its rows are gone',
-    )
-    .action(async (file, { source, force }) => {
-      await withDatabase(async ({ db }) => {
-        const text = await readListFile(file);
-        const { rows, replaced, matched, unmatched, ambiguous, unreadable } =
-          await importPartnerList(db, { text, source, force });
-        printSection('Unmatched, and tried again after each import', unmatched);
-        printSection('Ambiguous, so applied to no place', ambiguous);
-        printSection('Unreadable, so left out', unreadable);
-        console.log(
-          `${source}: ${rows} rows stored${replaced ? ` in place of ${replaced}` : ''}; ${matched} matched, ${unmatched.length} unmatched, ${ambiguous.length} ambiguous, ${unreadable.length} unreadable.`,
-        );
-      });
-    });
-}
+export const run = async (withDatabase, file, { source, force }) => {
+  await withDatabase(async ({ db }) => {
+    const text = await readListFile(file);
+    const { rows, replaced, matched, unmatched, ambiguous, unreadable } =
+      await importPartnerList(db, { text, source, force });
+    printSection('Unmatched, and tried again after each import', unmatched);
+    printSection('Ambiguous, so applied to no place', ambiguous);
+    printSection('Unreadable, so left out', unreadable);
+    console.log(
+      `${source}: ${rows} rows stored${replaced ? ` in place of ${replaced}` : ''}; ${matched} matched, ${unmatched.length} unmatched, ${ambiguous.length} ambiguous, ${unreadable.length} unreadable.`,
+    );
+  });
+};

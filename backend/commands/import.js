@@ -19,12 +19,5 @@ export async function runImport(db, sources) {
   console.log(describeSummary(summary));
 }
 
-export function register(program, withDatabase) {
-  program
-    .command('import')
-    .description(
-      'import OpenStreetMap extracts: PBF, XML, gzipped XML or Overpass JSON',
-    )
-    .argument('<extracts...>', 'files or URLs')
-    .action(sources => withDatabase(({ db }) => runImport(db, sources)));
-}
+export const run = (withDatabase, sources) =>
+  withDatabase(({ db }) => runImport(db, sources));

@@ -24,24 +24,17 @@ async function buildSample(file) {
   rmSync(`${draft}.lock`);
 }
 
-export function register(program, withDatabase) {
-  program
-    .command('start')
-    .description('serve the app, API and reviewer page, with local stand-ins')
-    .argument('[extracts...]', 'OpenStreetMap files or URLs to import first')
-    .action(extracts =>
-      withDatabase(async real => {
-        if (extracts.length) await runImport(real.db, extracts);
-        if (real.settings.databaseUrl || (await hasPlaces(real.db))) {
-          return serveWithStandIns(real);
-        }
-        const sample = sampleSettings(real.settings);
-        if (!existsSync(sample.databaseFile))
-          await buildSample(sample.databaseFile);
-        console.log(
-          'Nothing is imported yet, so this shows a made-up sample town.',
-        );
-        return usingDatabase(sample, serveWithStandIns);
-      }),
+export const run = (withDatabase, extracts) =>
+  withDatabase(async real => {
+    if (extracts.length) await runImport(real.db, extracts);
+    if (real.settings.databaseUrl || (await hasPlaces(real.db))) {
+      return serveWithStandIns(real);
+    }
+    const sample = sampleSettings(real.settings);
+    if (!existsSync(sample.databaseFile))
+      await buildSample(sample.databaseFile);
+    console.log(
+      'Nothing is imported yet, so this shows a made-up sample town.',
     );
-}
+    return usingDatabase(sample, serveWithStandIns);
+  });

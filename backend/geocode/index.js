@@ -1,2 +1,1 @@
 export { indexAddresses } from './queries.js';
-export { geocodeRoutes } from './routes.js';

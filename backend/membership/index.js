@@ -1,2 +1,1 @@
-export { membershipRoutes } from './routes.js';
 export { cancelMembership, membershipOf } from './subscriptions.js';

@@ -8,4 +8,3 @@ export {
 } from './queries.js';
 export { reviewPlace } from './review.js';
 export { revise } from './revision.js';
-export { placesRoutes } from './routes.js';

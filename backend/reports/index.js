@@ -1,3 +1,2 @@
 export { requireState } from './position.js';
 export { findReport, recordDecision, reportsByStatus } from './queries.js';
-export { reportsRoutes } from './routes.js';
