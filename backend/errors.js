@@ -7,3 +7,12 @@ export class UserError extends Error {
     this.code = code;
   }
 }
+
+export const notFound = message =>
+  new UserError(message, { status: 404, code: 'not_found' });
+
+export const tooManyAttempts = minutes =>
+  new UserError(`Too many attempts. Try again in ${minutes} minutes.`, {
+    status: 429,
+    code: 'too_many_attempts',
+  });

@@ -72,3 +72,8 @@ export function cellsCovering(view, level = 0) {
 export function boxContains([west, south, east, north], { lat, lon }) {
   return lon >= west && lon < east && lat >= south && lat < north;
 }
+
+export const boxCentre = ([west, south, east, north]) => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});

@@ -196,6 +196,21 @@ eachDatabase('partner lists', ({ openTestDatabase }) => {
     assert.equal(await statusOf(db, second), 'private_equity');
   });
 
+  test('a branch with no ZIP code is found by its street or by its city', async t => {
+    const branch = { ...ELM, zip: null, phone: null, website: null };
+    const [db, onOak, inTroy, other] = await withPlaces(
+      t,
+      { ...branch, osmId: 'node/1', street: '7 Oak Ave', city: null },
+      { ...branch, osmId: 'node/2', street: null, city: 'Troy' },
+      { ...branch, osmId: 'node/3', street: '9 Fir St', city: 'Utica' },
+    );
+    await importRows(db, [{ street: '7 Oak Avenue' }, { city: 'TROY' }]);
+    assert.deepEqual(
+      await Promise.all([onOak, inTroy, other].map(one => statusOf(db, one))),
+      ['private_equity', 'private_equity', UNVERIFIED],
+    );
+  });
+
   test('a source is replaced alone, and losing over a fifth needs force', async t => {
     const [db, elm] = await withPlaces(t, ELM);
     const others = ['Ash', 'Fir', 'Oak', 'Yew'].map(name => ({

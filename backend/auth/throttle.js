@@ -1,26 +1,19 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { rateLimit } from 'express-rate-limit';
 import { writeTransaction } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { tooManyAttempts } from '../errors.js';
+import { limitRate } from '../http/index.js';
 import { digest } from './secrets.js';
 
 const WINDOW_MINUTES = 15;
 const ATTEMPTS_PER_EMAIL = 10;
 const REQUESTS_PER_CLIENT = 300;
 
-const tooManyAttempts = () =>
-  new UserError(`Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`, {
-    status: 429,
-    code: 'too_many_attempts',
-  });
-
 /** Bounds the hashing that one client can ask of this process. */
 export const throttleClient = () =>
-  rateLimit({
-    windowMs: WINDOW_MINUTES * 60_000,
+  limitRate({
+    minutes: WINDOW_MINUTES,
     limit: REQUESTS_PER_CLIENT,
-    legacyHeaders: false,
-    handler: (req, res, next) => next(tooManyAttempts()),
+    refusal: tooManyAttempts,
   });
 
 /**
@@ -48,7 +41,7 @@ export async function countAttempt(db, email, now) {
       .returning('attempts')
       .executeTakeFirstOrThrow();
   });
-  if (attempts > ATTEMPTS_PER_EMAIL) throw tooManyAttempts();
+  if (attempts > ATTEMPTS_PER_EMAIL) throw tooManyAttempts(WINDOW_MINUTES);
 }
 
 export const clearAttempts = (trx, email) =>

@@ -9,24 +9,35 @@ export const bytesType = db => engineOf(db).bytesType;
 export const isOneOf = (db, column, values) =>
   engineOf(db).isOneOf(column, values);
 
-/**
- * A bulk insert that skips the query builder. `columns` maps names to SQL
- * types, and each row is an array in that order.
- */
+/** A bulk insert that skips the query builder. A row is an array in the order of `columns`. */
 export async function insertRows(trx, table, columns, rows) {
   if (rows.length) await engineOf(trx).insertRows(trx, table, columns, rows);
 }
 
-/** A transaction that no other writer overlaps, in this process or another. */
-export function writeTransaction(db, work) {
+function queueTransaction(db, lock, work) {
   const engine = engineOf(db);
   const run = () =>
     db.transaction().execute(async trx => {
-      await engine.lockForWriting(trx);
+      await lock(trx);
       return work(trx);
     });
   // Queueing here keeps waiting writers from using up the readers' connections.
   const result = (writeQueues.get(engine) ?? Promise.resolve()).then(run, run);
   writeQueues.set(engine, result);
+  return result;
+}
+
+/** A transaction that no other writer overlaps, in this process or another. */
+export const writeTransaction = (db, work) =>
+  queueTransaction(db, engineOf(db).lockForWriting, work);
+
+/**
+ * One of the many transactions of a revision. It may overlap another of them,
+ * but no other writer, and it is durable only once a `writeTransaction` follows.
+ */
+export async function bulkTransaction(db, work) {
+  const engine = engineOf(db);
+  const result = await queueTransaction(db, engine.lockForBulk, work);
+  await engine.restAfterBulk(db);
   return result;
 }

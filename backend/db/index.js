@@ -1,15 +1,15 @@
 export {
+  bulkTransaction,
   bytesType,
   engineOf,
   insertRows,
   isOneOf,
   writeTransaction,
 } from './engine.js';
-export { openDatabase, usingDatabase } from './open.js';
+export { connect, openDatabase, usingDatabase } from './open.js';
 export { isDatabaseOutage } from './outage.js';
 export {
   addVersionColumns,
-  bulkTransaction,
   deleteRetiredRows,
   discardStagedRows,
   retire,

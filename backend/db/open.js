@@ -1,8 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Migrator } from 'kysely';
 import { UserError } from '../errors.js';
-import { connectPostgres } from './postgres.js';
-import { connectSqlite } from './sqlite.js';
 import { indexRetiredRows } from './versions.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
@@ -31,10 +29,15 @@ async function migrate(db) {
   if (error) throw error;
 }
 
+/** Connects with no migration. `isBulkOnly` is for a thread that only stages rows. */
+export async function connect({ databaseUrl, databaseFile, isBulkOnly }) {
+  return databaseUrl
+    ? (await import('./postgres.js')).connectPostgres(databaseUrl)
+    : (await import('./sqlite.js')).connectSqlite(databaseFile, isBulkOnly);
+}
+
 export async function openDatabase({ databaseUrl, databaseFile }) {
-  const db = databaseUrl
-    ? connectPostgres(databaseUrl)
-    : connectSqlite(databaseFile);
+  const db = await connect({ databaseUrl, databaseFile });
   try {
     await migrate(db);
     return db;

@@ -1,5 +1,6 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { CopyingClient, CopyRows } from './postgresCopy.js';
 
 const WRITE_LOCK = 7_150_001;
 const LONG_LOCK = 7_150_002;
@@ -18,12 +19,23 @@ const ignore = () => {};
 
 /** What differs from SQLite. `sqlite.js` has the same members. */
 const engineFor = connection => ({
+  address: { databaseUrl: connection.connectionString },
   bytesType: 'bytea',
   rowAddress: 'ctid',
 
   async lockForWriting(trx) {
     await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(trx);
   },
+
+  async lockForBulk(trx) {
+    await sql`
+      select pg_advisory_xact_lock_shared(${WRITE_LOCK}),
+        set_config('synchronous_commit', 'off', true)
+    `.execute(trx);
+  },
+
+  // Writers get the lock in the order that they asked for it.
+  async restAfterBulk() {},
 
   // A session lock: the server drops it when its connection ends.
   async tryLongLock() {
@@ -46,15 +58,8 @@ const engineFor = connection => ({
   isOneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
 
   async insertRows(trx, table, columns, rows) {
-    const names = Object.keys(columns).map(name => sql.ref(name));
-    const arrays = Object.values(columns).map((type, index) => {
-      const values = rows.map(row => row[index]);
-      return sql`${values}::${sql.raw(type)}[]`;
-    });
-    await sql`
-      insert into ${sql.table(table)} (${sql.join(names)})
-      select * from unnest(${sql.join(arrays)})
-    `.execute(trx);
+    const text = `copy "${table}" ("${columns.join('","')}") from stdin`;
+    await trx.executeQuery(CompiledQuery.raw(text, [new CopyRows(rows)]));
   },
 
   async refreshStatistics(db, table) {
@@ -69,7 +74,7 @@ export function connectPostgres(connectionString) {
     keepAlive: true,
     connectionTimeoutMillis: 5000,
   };
-  const pool = new pg.Pool(connection)
+  const pool = new pg.Pool({ ...connection, Client: CopyingClient })
     .on('error', ignore)
     .on('connect', client => client.on('error', ignore));
   const dialect = new PostgresDialect({ pool });

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
@@ -12,6 +12,8 @@ import {
 } from 'kysely';
 
 const BUSY_PATIENCE_MS = 30_000;
+const MAX_LOG_BYTES = 256 * 2 ** 20;
+const LOG_PATIENCE_MS = 500;
 const MAX_CACHED_STATEMENTS = 300;
 
 const isBusy = error => String(error.code).startsWith('SQLITE_BUSY');
@@ -32,16 +34,16 @@ async function whenFree(attempt) {
 class Handle {
   #statements = new Map();
 
-  static async open(file) {
+  static async open({ file, isBulkOnly }) {
     const handle = new Handle();
     handle.database = new Database(file, { timeout: 0 });
     await whenFree(() =>
       handle.database.exec(`
         pragma page_size = 16384;
         pragma journal_mode = wal;
-        pragma synchronous = full;
+        pragma synchronous = ${isBulkOnly ? 'normal' : 'full'};
         pragma foreign_keys = on;
-        pragma cache_size = -65536;
+        pragma cache_size = ${isBulkOnly ? -8192 : -65536};
         pragma journal_size_limit = 67108864;
       `),
     );
@@ -84,17 +86,17 @@ class ManyRows {
 // Kysely's stock driver has one connection, so reads would queue behind any
 // open transaction. Here each transaction borrows a handle of its own.
 class WalDriver {
-  #file;
+  #options;
   #shared;
   #idle = [];
 
-  constructor(file) {
-    this.#file = file;
+  constructor(options) {
+    this.#options = options;
   }
 
   async init() {
-    mkdirSync(path.dirname(this.#file), { recursive: true });
-    this.#shared = await Handle.open(this.#file);
+    mkdirSync(path.dirname(this.#options.file), { recursive: true });
+    this.#shared = await Handle.open(this.#options);
   }
 
   async acquireConnection() {
@@ -107,7 +109,7 @@ class WalDriver {
   }
 
   async beginTransaction(connection) {
-    connection.handle = this.#idle.pop() ?? (await Handle.open(this.#file));
+    connection.handle = this.#idle.pop() ?? (await Handle.open(this.#options));
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
@@ -135,13 +137,33 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** The log starts over only when no one is using it, and threads that take turns always are. */
+async function keepLogShort(db, file) {
+  const deadline = Date.now() + LOG_PATIENCE_MS;
+  while (
+    statSync(`${file}-wal`).size > MAX_LOG_BYTES &&
+    Date.now() < deadline
+  ) {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    await sleep(1);
+  }
+}
+
 /** What differs from PostgreSQL. `postgres.js` has the same members. */
 const engineFor = file => ({
+  address: { databaseFile: file },
   bytesType: 'blob',
   rowAddress: 'rowid',
 
   // "begin immediate" has already taken the only write lock.
   async lockForWriting() {},
+  async lockForBulk() {},
+
+  async restAfterBulk(db) {
+    // Waiting writers poll for the lock, so they need a gap.
+    await sleep(2);
+    await keepLogShort(db, file);
+  },
 
   // A file lock: the system drops it when its process dies.
   async tryLongLock() {
@@ -160,8 +182,7 @@ const engineFor = file => ({
     sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
 
   async insertRows(trx, table, columns, rows) {
-    const names = Object.keys(columns);
-    const text = `insert into "${table}" ("${names.join('","')}") values (${names.map(() => '?')})`;
+    const text = `insert into "${table}" ("${columns.join('","')}") values (${columns.map(() => '?')})`;
     await trx.executeQuery(CompiledQuery.raw(text, [new ManyRows(rows)]));
   },
 
@@ -169,12 +190,12 @@ const engineFor = file => ({
   async refreshStatistics() {},
 });
 
-export function connectSqlite(file) {
+export function connectSqlite(file, isBulkOnly) {
   const adapter = new TransactionalAdapter();
   adapter.engine = engineFor(file);
   return new Kysely({
     dialect: {
-      createDriver: () => new WalDriver(file),
+      createDriver: () => new WalDriver({ file, isBulkOnly }),
       createAdapter: () => adapter,
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: db => new SqliteIntrospector(db),

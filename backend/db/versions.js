@@ -1,8 +1,7 @@
 // A row of a versioned table is visible at generation g when born <= g < died.
 // Bulk changes are staged at the next generation, unseen until it goes live.
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { engineOf, isOneOf, writeTransaction } from './engine.js';
+import { bulkTransaction, engineOf, isOneOf } from './engine.js';
 
 export const NEVER = 2_147_483_647;
 
@@ -34,13 +33,6 @@ export async function retire(trx, table, generation, where) {
     .where(where)
     .where(visibleAt(generation))
     .execute();
-}
-
-/** One of many transactions in a row. The pause lets other writers in. */
-export async function bulkTransaction(db, work) {
-  const result = await writeTransaction(db, work);
-  await sleep(2);
-  return result;
 }
 
 async function versionedTables(db) {

@@ -1,1 +1,2 @@
-export { indexAddresses } from './queries.js';
+export { addressRows } from './addressRows.js';
+export { storeAddresses } from './queries.js';

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { boxCentre } from '../../domain/cells.js';
 import { MAX_QUERY_LENGTH } from '../../domain/search/words.js';
 import { parseBox, parseInput, sendPublic } from '../http/index.js';
 import { geocode } from './geocode.js';
@@ -12,15 +13,10 @@ const geocodeQuery = z.object({
   bbox: z.string().optional(),
 });
 
-const centreOf = ([west, south, east, north]) => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
-
 export function geocodeRoutes({ db }) {
   return Router().get('/geocode', async (req, res) => {
     const { q, bbox } = parseInput(geocodeQuery, req.query);
-    const near = bbox === undefined ? null : centreOf(parseBox(bbox));
+    const near = bbox === undefined ? null : boxCentre(parseBox(bbox));
     const addresses = await geocode(db, q, near);
     await sendPublic(req, res, JSON.stringify({ addresses }));
   });

@@ -1,13 +1,10 @@
 import { isDatabaseOutage } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { notFound, UserError } from '../errors.js';
 
 export const MAX_BODY_KB = 64;
 
 export function refuseUnknownRoute() {
-  throw new UserError('There is nothing at this address.', {
-    status: 404,
-    code: 'not_found',
-  });
+  throw notFound('There is nothing at this address.');
 }
 
 function describeFailure(error) {

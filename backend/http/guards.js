@@ -23,20 +23,26 @@ export const securityHeaders = () =>
 export const allowOrigins = origins =>
   cors({ origin: origins, exposedHeaders: ['ETag'], maxAge: 600 });
 
-export const limitRequests = perMinute =>
+/** At most `limit` requests in `minutes`, from each client or for each `keyGenerator(req)`. */
+export const limitRate = ({ minutes, refusal, ...options }) =>
   rateLimit({
-    windowMs: 60_000,
-    limit: perMinute,
+    windowMs: minutes * 60_000,
     legacyHeaders: false,
-    standardHeaders: 'draft-7',
     validate: { xForwardedForHeader: false, forwardedHeader: false },
-    handler: (req, res, next) =>
-      next(
-        new UserError('Too many requests. Try again in a minute.', {
-          status: 429,
-          code: 'rate_limited',
-        }),
-      ),
+    handler: (req, res, next) => next(refusal(minutes)),
+    ...options,
+  });
+
+export const limitRequests = perMinute =>
+  limitRate({
+    minutes: 1,
+    limit: perMinute,
+    standardHeaders: 'draft-7',
+    refusal: () =>
+      new UserError('Too many requests. Try again in a minute.', {
+        status: 429,
+        code: 'rate_limited',
+      }),
   });
 
 export function noStoreByDefault(req, res, next) {

@@ -1,6 +1,7 @@
 export { answerFailure, MAX_BODY_KB, refuseUnknownRoute } from './failures.js';
 export {
   allowOrigins,
+  limitRate,
   limitRequests,
   logRequests,
   noStoreByDefault,

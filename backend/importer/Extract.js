@@ -1,4 +1,5 @@
 import { closeSync } from 'node:fs';
+import { boxCentre } from '../../domain/cells.js';
 import { stateAt } from '../coverage/index.js';
 import { Findings } from './Findings.js';
 import { openReader } from './read/index.js';
@@ -120,10 +121,7 @@ export class Extract {
     const box = item.parts
       ? siteBox(item.parts)
       : [item.lon, item.lat, item.lon, item.lat];
-    const middle = box && {
-      lon: (box[0] + box[2]) / 2,
-      lat: (box[1] + box[3]) / 2,
-    };
+    const middle = box && boxCentre(box);
     const state = middle && stateAt(middle, item.claimedState);
     if (state) this.findings.addSite(item, middle, box, state);
     else if (item.kind === 'place')

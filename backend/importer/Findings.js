@@ -97,19 +97,15 @@ export class Findings {
     }
   }
 
-  /** Batches of facts in cell order, so that neighbours get neighbouring serials. */
-  *placeBatches(size) {
-    const keys = this.#db
-      .prepare('SELECT key FROM sites WHERE isPlace ORDER BY cell, lat, key')
-      .pluck()
+  /** Facts in cell order, so that neighbours get neighbouring serials. */
+  *placesByCell() {
+    const rows = this.#db
+      .prepare(
+        'SELECT lat, lon, state, json FROM sites WHERE isPlace ORDER BY cell, lat, key',
+      )
+      .raw()
       .iterate();
-    let batch = [];
-    for (const key of keys) {
-      if (batch.push(this.facts(key)) < size) continue;
-      yield batch;
-      batch = [];
-    }
-    if (batch.length > 0) yield batch;
+    for (const row of rows) yield toFacts(row);
   }
 
   countPlaces() {

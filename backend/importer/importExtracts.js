@@ -23,9 +23,7 @@ async function countByStatus({ db, generation }) {
     .where(visibleAt(generation))
     .groupBy('status')
     .execute();
-  return Object.fromEntries(
-    rows.map(({ status, count }) => [status, Number(count)]),
-  );
+  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
 }
 
 /**

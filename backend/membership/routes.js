@@ -1,10 +1,9 @@
 import { Router } from 'express';
-import { rateLimit } from 'express-rate-limit';
 import { z } from 'zod';
 import { STORES } from '../../domain/membership.js';
 import { requireUser } from '../auth/index.js';
-import { UserError } from '../errors.js';
-import { parseInput } from '../http/index.js';
+import { tooManyAttempts } from '../errors.js';
+import { limitRate, parseInput } from '../http/index.js';
 import { storesFor } from './stores/index.js';
 import { confirmPurchase } from './subscriptions.js';
 
@@ -19,17 +18,11 @@ const confirmationSchema = z.object({
 
 // Each confirmation spends our quota with the store.
 const limitConfirmations = () =>
-  rateLimit({
-    windowMs: 15 * 60_000,
+  limitRate({
+    minutes: 15,
     limit: 30,
     keyGenerator: req => req.user.id,
-    handler: (req, res, next) =>
-      next(
-        new UserError('Too many attempts. Try again in 15 minutes.', {
-          status: 429,
-          code: 'too_many_attempts',
-        }),
-      ),
+    refusal: tooManyAttempts,
   });
 
 export function membershipRoutes(context) {

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js';
 import { STRENGTH, addSpelling, nameKey, strengthOf } from './brandNames.js';
 import { readShippedFacts } from './shippedFacts.js';
 import {
@@ -24,12 +25,6 @@ const keyOf = name => nameKey(nameWords(name));
 
 function append(map, key, value) {
   map.set(key, [...(map.get(key) ?? []), value]);
-}
-
-function groupBy(items, keyOfItem) {
-  const groups = new Map();
-  for (const item of items) append(groups, keyOfItem(item), item);
-  return groups;
 }
 
 const tellingWordsOf = name =>

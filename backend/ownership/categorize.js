@@ -45,6 +45,7 @@ const STUDIO_SPORTS = new Set([
 ]);
 const KEYWORD_KEYS = ['cuisine', 'beauty', 'sport', 'healthcare:speciality'];
 const MAX_KEYWORDS = 8;
+const ONE_TIDY_VALUE = /^[a-z_]+$/;
 
 const CATEGORY_BY_TAG = new Map(
   CATEGORIES.flatMap(({ id, osm }) =>
@@ -79,6 +80,7 @@ function categoryInWords({ value }, tags) {
 
 function tagValues(text) {
   if (!text) return [];
+  if (ONE_TIDY_VALUE.test(text)) return [text];
   return text
     .toLowerCase()
     .split(/[;,]/)
@@ -101,6 +103,7 @@ function categoryOfTag(key, value, tags) {
 function businessKinds(tags) {
   const kinds = [];
   for (const key of BUSINESS_KEYS) {
+    if (!tags[key]) continue;
     for (const value of tagValues(tags[key])) {
       const categoryId = EMPTY_PREMISES.has(value)
         ? null
@@ -124,6 +127,19 @@ function narrow(categoryId, tags) {
   return narrower?.id ?? categoryId;
 }
 
+/** What the tags say beyond the category, for search. */
+function keywordsOf(tags, kinds, main, categoryId) {
+  const values = [];
+  for (const key of KEYWORD_KEYS) values.push(...tagValues(tags[key]));
+  for (const kind of kinds) {
+    if (kind !== main || OPEN_ENDED_KEYS.has(kind.key)) values.push(kind.value);
+  }
+  const words = values
+    .map(value => value.replaceAll('_', ' '))
+    .filter(word => word !== 'yes' && !SEARCH_TERMS.get(categoryId).has(word));
+  return [...new Set(words)].slice(0, MAX_KEYWORDS);
+}
+
 /** `{ categoryId, keywords }` for OSM tags, or null if they are no business. */
 export function categorize(tags) {
   let kinds = businessKinds(tags);
@@ -141,16 +157,5 @@ export function categorize(tags) {
   const broad =
     main.categoryId === 'other' ? categoryInWords(main, tags) : main.categoryId;
   const categoryId = narrow(broad, tags);
-  const keywords = [
-    ...KEYWORD_KEYS.flatMap(key => tagValues(tags[key])),
-    ...kinds
-      .filter(kind => kind !== main || OPEN_ENDED_KEYS.has(kind.key))
-      .map(kind => kind.value),
-  ]
-    .map(value => value.replaceAll('_', ' '))
-    .filter(word => word !== 'yes' && !SEARCH_TERMS.get(categoryId).has(word));
-  return {
-    categoryId,
-    keywords: [...new Set(keywords)].slice(0, MAX_KEYWORDS),
-  };
+  return { categoryId, keywords: keywordsOf(tags, kinds, main, categoryId) };
 }

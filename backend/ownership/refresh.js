@@ -31,9 +31,10 @@ async function applyShippedFacts(revision) {
 
   // With none on record, this revision's places are the database's first.
   if (applied) {
-    for await (const entries of revision.scan()) {
-      await revision.save(entries.filter(isOutdated));
-    }
+    await revision.saveChanges(
+      revision.scan(),
+      entry => isOutdated(entry) && entry,
+    );
   }
   await revision.write(async trx => {
     await retire(trx, 'ownership_facts', generation, eb =>

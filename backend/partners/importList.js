@@ -2,7 +2,7 @@ import { foldText } from '../../domain/text.js';
 import { UserError } from '../errors.js';
 import { revise } from '../places/index.js';
 import { applyClaims, matchRows } from './link.js';
-import { insertRows, retireRows, storedRows } from './queries.js';
+import { storeRows, retireRows, storedRows } from './queries.js';
 import { readList } from './readList.js';
 
 const MAX_SOURCE_LENGTH = 100;
@@ -115,7 +115,7 @@ export async function importPartnerList(
     );
     const current = matches.map(({ row }) => row);
     await retireRows(revision, earlier);
-    await insertRows(revision, current);
+    await storeRows(revision, current);
     await applyClaims(
       revision,
       [...stored.filter(row => row.sourceKey !== sourceKey), ...current],

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findCandidates } from './candidates.js';
 import { createMatcher, describe } from './matching.js';
-import { entryBatches, insertRows, retireRows, storedRows } from './queries.js';
+import { retireRows, storeRows, storedRows } from './queries.js';
 
 /** `{ row, places }` for each row, whose `serial` is now its one place or null. */
 export async function matchRows(revision, rows) {
@@ -30,18 +30,18 @@ export async function applyClaims(revision, rows, earlierRows) {
   for (const { serial, claim } of rows) claimsBySerial.get(serial).push(claim);
   claimsBySerial.delete(null);
 
-  for await (const entries of entryBatches(revision, claimsBySerial.keys())) {
-    const changed = entries.flatMap(entry => {
+  await revision.saveChanges(
+    revision.entriesOf(claimsBySerial.keys()),
+    entry => {
       const { partnerClaims: before = [], ...links } = entry.links;
       const partnerClaims = claimsBySerial.get(entry.serial);
-      if (isDeepStrictEqual(before, partnerClaims)) return [];
+      if (isDeepStrictEqual(before, partnerClaims)) return null;
       return {
         ...entry,
         links: partnerClaims.length > 0 ? { ...links, partnerClaims } : links,
       };
-    });
-    await revision.save(changed);
-  }
+    },
+  );
 }
 
 /** Matches every stored row again, after places have come, gone or changed. */
@@ -52,6 +52,6 @@ export async function relinkPartnerRows(revision) {
     (row, position) => row.serial !== before[position].serial,
   );
   await retireRows(revision, moved);
-  await insertRows(revision, moved);
+  await storeRows(revision, moved);
   await applyClaims(revision, after, before);
 }

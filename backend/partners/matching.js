@@ -51,6 +51,10 @@ function readStreet(address) {
   };
 }
 
+/** What a row must share with a place that has only its name, to be compared with it. */
+export const addressSigns = ({ street, city }) =>
+  [readStreet(street)?.key, city && foldText(city)].filter(Boolean);
+
 /** A partner's row or a place, in the form in which the two are compared. */
 export function describe({
   name,

@@ -1,13 +1,10 @@
-import { retire, visibleAt } from '../db/index.js';
+import { insertRows, isOneOf, retire, visibleAt } from '../db/index.js';
+import { groupBy } from '../groupBy.js';
+import { inBatches } from '../inBatches.js';
 
-const BATCH_SIZE = 500;
-
-export function* inBatches(items) {
-  const all = [...items];
-  for (let start = 0; start < all.length; start += BATCH_SIZE) {
-    yield all.slice(start, start + BATCH_SIZE);
-  }
-}
+const COLUMNS = ['source_key', 'line', 'content', 'place_serial', 'born'];
+const BATCH_SIZE = 2000;
+const VALUES_PER_LOOKUP = 50;
 
 /** Every partner's rows, as `{ sourceKey, serial, ...row }`. */
 export async function storedRows({ db, generation }) {
@@ -26,47 +23,50 @@ export async function storedRows({ db, generation }) {
 }
 
 export async function retireRows(revision, rows) {
-  for (const sourceKey of new Set(rows.map(row => row.sourceKey))) {
-    const lines = rows
-      .filter(row => row.sourceKey === sourceKey)
-      .map(row => row.line);
-    for (const batch of inBatches(lines)) {
+  for (const [sourceKey, ofSource] of groupBy(rows, row => row.sourceKey)) {
+    for (const batch of inBatches(ofSource, BATCH_SIZE)) {
+      const lines = batch.map(row => row.line);
       await revision.write(trx =>
         retire(trx, 'partner_rows', revision.generation, eb =>
-          eb.and([eb('source_key', '=', sourceKey), eb('line', 'in', batch)]),
+          eb.and([
+            eb('source_key', '=', sourceKey),
+            isOneOf(trx, 'line', lines),
+          ]),
         ),
       );
     }
   }
 }
 
-export async function insertRows(revision, rows) {
-  for (const batch of inBatches(rows)) {
-    const values = batch.map(({ sourceKey, serial, ...row }) => ({
-      source_key: sourceKey,
-      line: row.line,
-      content: JSON.stringify(row),
-      place_serial: serial,
-      born: revision.generation,
-    }));
+export async function storeRows(revision, rows) {
+  for (const batch of inBatches(rows, BATCH_SIZE)) {
+    const values = batch.map(({ sourceKey, serial, ...row }) => [
+      sourceKey,
+      row.line,
+      JSON.stringify(row),
+      serial,
+      revision.generation,
+    ]);
     await revision.write(trx =>
-      trx.insertInto('partner_rows').values(values).execute(),
+      insertRows(trx, 'partner_rows', COLUMNS, values),
     );
   }
 }
 
-/** Live places whose indexed `column` has one of the values, without records. */
-export const lookUpPlaces = ({ db, generation }, column, values) =>
-  db
-    .selectFrom('places')
-    .select(['serial', 'name_key', `${column} as value`])
-    .where(column, 'in', values)
-    .where('removed', '=', 0)
-    .where(visibleAt(generation))
-    .execute();
-
-export async function* entryBatches(revision, serials) {
-  for (const batch of inBatches(serials)) {
-    yield revision.entries(query => query.where('serial', 'in', batch));
+/** Lists of `{ serial, value, detail }` for live places whose indexed `column` has one of the values. */
+export async function* lookUpPlaces(
+  { db, generation },
+  column,
+  values,
+  detailColumn = 'serial',
+) {
+  for (const batch of inBatches(values, VALUES_PER_LOOKUP)) {
+    yield db
+      .selectFrom('places')
+      .select(['serial', `${column} as value`, `${detailColumn} as detail`])
+      .where(isOneOf(db, column, batch))
+      .where('removed', '=', 0)
+      .where(visibleAt(generation))
+      .execute();
   }
 }

@@ -1,4 +1,4 @@
-import { cellBox, cellsCovering } from '../../domain/cells.js';
+import { boxCentre, cellBox, cellsCovering } from '../../domain/cells.js';
 import { boxAround, milesBetween } from '../../domain/distance.js';
 import { clustersInBox, sizeOfCluster } from './clusters.js';
 import { placesInBox } from './queries.js';
@@ -43,8 +43,8 @@ function commonestLabel(places) {
 }
 
 /** `{ lat, lon, label }` of the nearest area that has places, or null. */
-export async function nearestArea(db, [west, south, east, north]) {
-  const origin = { lat: (south + north) / 2, lon: (west + east) / 2 };
+export async function nearestArea(db, box) {
+  const origin = boxCentre(box);
   const nearness = cluster => -milesBetween(origin, cluster);
 
   const everywhere = await clustersInBox(db, WORLD);

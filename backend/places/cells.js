@@ -2,14 +2,9 @@
 // its two response bodies, its addresses, and the tallies above it.
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import {
-  bytesType,
-  insertRows,
-  isOneOf,
-  retire,
-  visibleAt,
-} from '../db/index.js';
-import { indexAddresses } from '../geocode/index.js';
+import { insertRows, isOneOf, retire, visibleAt } from '../db/index.js';
+import { addressRows, storeAddresses } from '../geocode/index.js';
+import { groupBy } from '../groupBy.js';
 import { packedJson, plainJson } from './formats.js';
 import {
   parentKey,
@@ -21,8 +16,13 @@ import {
 
 const gzip = promisify(zlib.gzip);
 
+const COLUMNS = ['key', 'place_count', 'packed', 'plain', 'born'];
 const CELLS_PER_BATCH = 256;
+const PLACES_PER_BATCH = 1500;
+// A smaller body fits one packet as it is.
+const WORTH_COMPRESSING_BYTES = 1000;
 const WORTH_A_THREAD_BYTES = 16_000;
+const WRAP_ONLY = { level: 0, memLevel: 1, windowBits: 11, chunkSize: 2048 };
 
 async function readCells(db, generation, keys) {
   const rows = await db
@@ -42,10 +42,13 @@ async function readCells(db, generation, keys) {
   });
 }
 
-const compress = (json, level) =>
-  json.length < WORTH_A_THREAD_BYTES
+function compress(json, level) {
+  if (json.length < WORTH_COMPRESSING_BYTES)
+    return zlib.gzipSync(json, WRAP_ONLY);
+  return json.length < WORTH_A_THREAD_BYTES
     ? zlib.gzipSync(json, { level, chunkSize: 2048 })
     : gzip(json, { level, chunkSize: Math.ceil(json.length / 2) });
+}
 
 async function cellRow({ key, json, places }, generation) {
   // Phones fetch and keep the packed body, so it gets the best compression.
@@ -56,46 +59,59 @@ async function cellRow({ key, json, places }, generation) {
   return [key, places.length, ...bodies, generation];
 }
 
-async function rebuildBatch({ db, generation, write }, keys) {
+/**
+ * Brings one of the `siblingBatches` of changed cells up to date. `target` reads
+ * from `db` at `generation`, and makes its changes through `write`.
+ */
+export async function rebuildCells({ db, generation, write }, keys) {
   const cells = await readCells(db, generation, keys);
   const filled = cells.filter(cell => cell.places.length);
   const [rows, tallies] = await Promise.all([
     Promise.all(filled.map(cell => cellRow(cell, generation))),
     tallyCells(db, generation, cells),
   ]);
-  const columns = {
-    key: 'integer',
-    place_count: 'integer',
-    packed: bytesType(db),
-    plain: bytesType(db),
-    born: 'integer',
-  };
+  const addresses = addressRows(cells, generation);
   await write(async trx => {
     await retire(trx, 'cells', generation, isOneOf(trx, 'key', keys));
-    await insertRows(trx, 'cells', columns, rows);
+    await insertRows(trx, 'cells', COLUMNS, rows);
     await storeTallies(trx, generation, TALLY_LEVELS[0], tallies);
-    await indexAddresses(trx, generation, cells);
+    await storeAddresses(trx, generation, keys, addresses);
   });
 }
 
-/** Batches of keys in which siblings mostly stay together. */
-function* siblingBatches(keys) {
-  const sorted = [...keys].sort((a, b) => parentKey(a) - parentKey(b) || a - b);
-  for (let start = 0; start < sorted.length; start += CELLS_PER_BATCH) {
-    yield sorted.slice(start, start + CELLS_PER_BATCH);
+/** A Map from cells to how many rows of places they have, superseded ones included. */
+export async function sizesOf(db, keys) {
+  const rows = await db
+    .selectFrom('places')
+    .select(['cell', eb => eb.fn.countAll().as('size')])
+    .where(isOneOf(db, 'cell', [...keys]))
+    .groupBy('cell')
+    .execute();
+  return new Map(rows.map(row => [row.cell, row.size]));
+}
+
+/** Siblings stay together, since a batch rewrites their parent's tally. */
+export function* siblingBatches(keys, sizes) {
+  const families = groupBy(keys, parentKey);
+  let batch = [];
+  let places = 0;
+  for (const parent of [...families.keys()].sort((a, b) => a - b)) {
+    for (const key of families.get(parent)) {
+      batch.push(key);
+      places += sizes?.get(key) ?? 0;
+    }
+    if (batch.length < CELLS_PER_BATCH && places < PLACES_PER_BATCH) continue;
+    yield batch;
+    batch = [];
+    places = 0;
   }
+  if (batch.length > 0) yield batch;
 }
 
 const parentsOf = keys => new Set([...keys].map(parentKey));
 
-/**
- * Brings changed cells up to date, for an import or for one edit. `target`
- * reads from `db` at `generation`, and makes its changes through `write`.
- */
-export async function rebuildCells(target, keys) {
-  const { db, generation, write } = target;
-  for (const batch of siblingBatches(keys)) await rebuildBatch(target, batch);
-
+/** The upper levels of the pyramid, once all these cells are rebuilt. */
+export async function rebuildTalliesAbove({ db, generation, write }, keys) {
   let children = parentsOf(keys);
   for (const level of TALLY_LEVELS.slice(1)) {
     for (const batch of siblingBatches(children)) {
@@ -106,6 +122,9 @@ export async function rebuildCells(target, keys) {
   }
 }
 
-/** The same inside a transaction that is already open. */
-export const rebuildCellsNow = (trx, generation, keys) =>
-  rebuildCells({ db: trx, generation, write: work => work(trx) }, keys);
+/** Both steps for a few cells, inside a transaction that is already open. */
+export async function rebuildCellsNow(trx, generation, keys) {
+  const target = { db: trx, generation, write: work => work(trx) };
+  await rebuildCells(target, [...keys]);
+  await rebuildTalliesAbove(target, keys);
+}

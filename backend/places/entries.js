@@ -7,29 +7,28 @@ import { decideOwnership, ownDomain } from '../ownership/index.js';
 import { cellKey } from './keys.js';
 import { idOf } from './state.js';
 
-const COLUMNS = {
-  serial: 'integer',
-  cell: 'integer',
-  category_id: 'text',
-  status: 'text',
-  rule: 'integer',
-  lat: 'double precision',
-  lon: 'double precision',
-  osm_id: 'text',
-  name_key: 'text',
-  phone: 'text',
-  domain: 'text',
-  state: 'text',
-  zip: 'text',
-  import_id: 'integer',
-  removed: 'integer',
-  dropped: 'integer',
-  facts: 'text',
-  links: 'text',
-  record: 'text',
-  born: 'integer',
-};
-const COLUMN_NAMES = Object.keys(COLUMNS);
+const COLUMNS = [
+  'serial',
+  'cell',
+  'category_id',
+  'status',
+  'rule',
+  'lat',
+  'lon',
+  'osm_id',
+  'name_key',
+  'phone',
+  'domain',
+  'state',
+  'zip',
+  'import_id',
+  'removed',
+  'dropped',
+  'facts',
+  'links',
+  'record',
+  'born',
+];
 
 const toSixDecimals = degrees => fromMicro(toMicro(degrees)) || 0;
 
@@ -115,7 +114,7 @@ export function composePlace(entry, review, { idPrefix, updatedAt }) {
 
 export function insertPlaces(trx, generation, rows) {
   const values = rows.map(row =>
-    COLUMN_NAMES.map(name => (name === 'born' ? generation : row[name])),
+    COLUMNS.map(name => (name === 'born' ? generation : row[name])),
   );
   return insertRows(trx, 'places', COLUMNS, values);
 }

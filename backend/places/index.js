@@ -3,6 +3,7 @@ export {
   findPlace,
   findPlaces,
   hasPlaces,
+  isIndependent,
   placesInBox,
   selectPlaces,
 } from './queries.js';

@@ -2,11 +2,10 @@
 // the nearest 50 to some point of it. If the 50th nearest to a patch's centre
 // is d away, and no point of the patch is over r from that centre, then all of
 // them lie within d + 2r of it. Smaller patches make that bound tighter.
-import { cellBox, splitAtAntimeridian } from '../../domain/cells.js';
+import { boxCentre, cellBox, splitAtAntimeridian } from '../../domain/cells.js';
 import { boxAround, EARTH_RADIUS_MILES } from '../../domain/distance.js';
-import { isFlagged, OWNERSHIP_STATUSES } from '../../domain/statuses.js';
 import { isOneOf } from '../db/index.js';
-import { inCellsOf, livePlaces } from './queries.js';
+import { inCellsOf, isIndependent, livePlaces } from './queries.js';
 
 const TOP_LIST_LENGTH = 50;
 const SPLITS = 4;
@@ -14,9 +13,6 @@ const FIRST_REACH_MILES = 4;
 const HALF_THE_WORLD_MILES = Math.PI * EARTH_RADIUS_MILES;
 const RADIANS = Math.PI / 180;
 const ROUNDING = 1e-12;
-const INDEPENDENT_STATUSES = OWNERSHIP_STATUSES.filter(
-  status => !isFlagged(status),
-);
 
 // Chords through the globe rank places as the haversine does, at less cost.
 function onGlobe(lat, lon) {
@@ -34,18 +30,13 @@ const chord = (a, b) =>
 const chordToMiles = length =>
   2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, length / 2));
 
-const centreOf = ([west, south, east, north]) => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
-
 /** The candidates that may rank for some point of the patch, and how far they may be. */
 function narrow(candidates, patch) {
   if (candidates.length < TOP_LIST_LENGTH) {
     return { kept: candidates, reach: Infinity };
   }
   const [west, south, , north] = patch;
-  const { lat, lon } = centreOf(patch);
+  const { lat, lon } = boxCentre(patch);
   const centre = onGlobe(lat, lon);
   const radius = Math.max(
     chord(centre, onGlobe(south, west)),
@@ -71,7 +62,7 @@ function markNeeded(candidates, patch, splitsLeft) {
     return;
   }
   const [west, south, east, north] = patch;
-  const { lat, lon } = centreOf(patch);
+  const { lat, lon } = boxCentre(patch);
   markNeeded(kept, [west, south, lon, lat], splitsLeft - 1);
   markNeeded(kept, [lon, south, east, lat], splitsLeft - 1);
   markNeeded(kept, [west, lat, lon, north], splitsLeft - 1);
@@ -83,7 +74,7 @@ async function candidatesWithin(db, centre, miles, category) {
   const boxes = splitAtAntimeridian(boxAround(centre, miles + 0.01));
   const rows = await livePlaces(db)
     .select(['serial', 'lat', 'lon'])
-    .where('status', 'in', INDEPENDENT_STATUSES)
+    .where(isIndependent)
     .where(eb => eb.or(boxes.map(box => inCellsOf(box, category))))
     .execute();
   return rows.map(({ serial, lat, lon }) => ({
@@ -96,7 +87,7 @@ async function candidatesWithin(db, centre, miles, category) {
 /** Widens the search until it has covered everything that could rank. */
 async function gatherCandidates(db, box, category) {
   for (let miles = FIRST_REACH_MILES; ;) {
-    const found = await candidatesWithin(db, centreOf(box), miles, category);
+    const found = await candidatesWithin(db, boxCentre(box), miles, category);
     const { kept, reach } = narrow(found, box);
     const neededMiles = chordToMiles(reach);
     if (neededMiles <= miles || miles >= HALF_THE_WORLD_MILES) return kept;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { splitAtAntimeridian } from '../../domain/cells.js';
+import { isFlagged, OWNERSHIP_STATUSES } from '../../domain/statuses.js';
 import { isOneOf, visibleAt } from '../db/index.js';
 import { cornerCells, keyBetween } from './keys.js';
 import { readState, serialOf } from './state.js';
@@ -9,6 +10,10 @@ export const withRemovedFlag = (record, removed) =>
 
 export const livePlaces = db =>
   db.selectFrom('places').where(visibleAt()).where('removed', '=', sql.lit(0));
+
+const UNFLAGGED = OWNERSHIP_STATUSES.filter(status => !isFlagged(status));
+
+export const isIndependent = eb => eb('status', 'in', UNFLAGGED);
 
 /** A where-expression: in the cells that a box touches, and of the category if given. */
 export const inCellsOf = (box, category) =>

@@ -1,5 +1,5 @@
 import { visibleAt } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { notFound } from '../errors.js';
 import { rebuildCellsNow } from './cells.js';
 import { composePlace, insertPlaces, readEntries } from './entries.js';
 import { cellKey } from './keys.js';
@@ -12,7 +12,7 @@ async function existingEntry(trx, state, placeId) {
     query.where('serial', '=', serial),
   );
   if (entry) return entry;
-  throw new UserError('No such place.', { status: 404, code: 'not_found' });
+  throw notFound('No such place.');
 }
 
 async function newEntry(trx, fields, updatedAt) {

@@ -5,52 +5,40 @@ import {
   discardStagedRows,
   engineOf,
   isOneOf,
-  retire,
-  visibleAt,
   writeTransaction,
 } from '../db/index.js';
 import { UserError } from '../errors.js';
-import { rebuildCells, rebuildCellsNow } from './cells.js';
+import { inBatches } from '../inBatches.js';
+import { overlap, workerCount, WorkerPool } from '../workers.js';
 import {
-  composePlace,
-  insertPlaces,
-  readEntries,
-  readReviews,
-} from './entries.js';
+  rebuildCellsNow,
+  rebuildTalliesAbove,
+  siblingBatches,
+  sizesOf,
+} from './cells.js';
+import { readEntries } from './entries.js';
 import { createLookupIndexes } from './lookupIndexes.js';
+import { savePlaces, STAGING_STEPS } from './staging.js';
 import { readState, takeSerials, updateState } from './state.js';
 
-const BATCH_SIZE = 5000;
-
-/** Supersedes places at a generation. Gives the cells they left and entered. */
-async function replacePlaces(trx, generation, rows) {
-  const isSaved = isOneOf(
-    trx,
-    'serial',
-    rows.map(row => row.serial),
-  );
-  const earlier = await trx
-    .selectFrom('places')
-    .select('cell')
-    .where(isSaved)
-    .where(visibleAt(generation))
-    .execute();
-  if (earlier.length) await retire(trx, 'places', generation, isSaved);
-  await insertPlaces(trx, generation, rows);
-  return [...earlier, ...rows].map(row => row.cell);
-}
+const WORKER = new URL('./stagingWorker.js', import.meta.url);
+// With fewer, starting a thread takes longer than the work that it saves.
+const PLACES_PER_WORKER = 10_000;
+// One is worked on while the other waits for the database.
+const JOBS_PER_THREAD = 2;
+const BATCH_SIZE = 1000;
 
 class Revision {
-  #stamp;
+  #pool;
   #indexing;
   #changedCells = new Set();
   #savedCount = 0;
-  #nextStatisticsAt = BATCH_SIZE;
+  #nextStatisticsAt = 5000;
 
   constructor(db, state) {
     this.db = db;
     this.generation = state.generation + 1;
-    this.#stamp = {
+    this.stamp = {
       idPrefix: state.id_prefix,
       updatedAt: new Date().toISOString(),
     };
@@ -60,12 +48,20 @@ class Revision {
 
   newSerials = count => this.write(trx => takeSerials(trx, count));
 
-  entries = async (narrow = query => query) => {
-    await this.#ensureLookupIndexes();
-    return readEntries(this.db, this.generation, narrow);
-  };
+  entries = (narrow = query => query) =>
+    readEntries(this.db, this.generation, narrow);
 
-  async #ensureLookupIndexes() {
+  /** Lists of the entries that have these serials. */
+  async *entriesOf(serials) {
+    const sorted = [...serials].sort((a, b) => a - b);
+    for (const batch of inBatches(sorted, BATCH_SIZE)) {
+      yield this.entries(query =>
+        query.where(isOneOf(this.db, 'serial', batch)),
+      );
+    }
+  }
+
+  async ensureLookupIndexes() {
     if (this.generation === 1)
       await (this.#indexing ??= createLookupIndexes(this));
   }
@@ -82,33 +78,54 @@ class Revision {
     }
   }
 
-  async #compose(db, entries) {
-    const reviews = await readReviews(
-      db,
-      entries.map(entry => entry.serial),
-    );
-    return entries.map(
-      entry => composePlace(entry, reviews.get(entry.serial), this.#stamp).row,
+  /** Starts threads, if staging this many places is worth it. */
+  expectPlaces(count) {
+    const size = workerCount(count / PLACES_PER_WORKER);
+    if (size < 2) return;
+    const { generation, stamp } = this;
+    const { address } = engineOf(this.db);
+    this.#pool ??= new WorkerPool(WORKER, size, { address, generation, stamp });
+  }
+
+  #stage(step, batches, onResult) {
+    const pool = this.#pool;
+    return overlap(
+      batches,
+      (pool?.size ?? 1) * JOBS_PER_THREAD,
+      batch =>
+        pool ? pool.run({ step, batch }) : STAGING_STEPS[step](this, batch),
+      onResult,
     );
   }
 
-  save = async entries => {
-    for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-      const rows = await this.#compose(
-        this.db,
-        entries.slice(start, start + BATCH_SIZE),
-      );
-      const cells = await this.write(trx =>
-        replacePlaces(trx, this.generation, rows),
-      );
-      for (const cell of cells) this.#changedCells.add(cell);
+  save = entries => this.saveLists([entries]);
+
+  /**
+   * Saves lists of entries as they come. No serial may be in two, and reads
+   * are sure to see them only once all are saved.
+   */
+  async saveLists(lists) {
+    async function* batches() {
+      for await (const entries of lists) yield* inBatches(entries, BATCH_SIZE);
     }
-    await this.#keepPlannerInformed(entries.length);
-  };
+    await this.#stage('savePlaces', batches(), (cells, batch) => {
+      for (const cell of cells) this.#changedCells.add(cell);
+      this.#savedCount += batch.length;
+    });
+    await this.#keepPlannerInformed();
+  }
+
+  /** Saves what `change(entry)` gives for each entry of the lists, unless that is nothing. */
+  saveChanges(lists, change) {
+    async function* changed() {
+      for await (const entries of lists)
+        yield entries.map(change).filter(Boolean);
+    }
+    return this.saveLists(changed());
+  }
 
   /** A planner that has not seen the staged rows would take them for none. */
-  async #keepPlannerInformed(count) {
-    this.#savedCount += count;
+  async #keepPlannerInformed() {
     if (this.#savedCount < this.#nextStatisticsAt) return;
     this.#nextStatisticsAt = 4 * this.#savedCount;
     await engineOf(this.db).refreshStatistics(this.db, 'places');
@@ -121,30 +138,32 @@ class Revision {
       .returningAll()
       .execute();
     if (!log.length) return;
-    const entries = await readEntries(trx, this.generation, query =>
-      query.where(
-        isOneOf(
-          trx,
-          'serial',
-          log.map(line => line.serial),
-        ),
-      ),
+    const { generation, stamp } = this;
+    const serials = log.map(line => line.serial);
+    const entries = await readEntries(trx, generation, query =>
+      query.where(isOneOf(trx, 'serial', serials)),
     );
-    const rows = await this.#compose(trx, entries);
-    const cells = await replacePlaces(trx, this.generation, rows);
+    const target = { db: trx, generation, stamp, write: work => work(trx) };
+    const cells = await savePlaces(target, entries);
     const keys = new Set([...cells, ...log.map(line => line.cell)]);
-    await rebuildCellsNow(trx, this.generation, keys);
+    await rebuildCellsNow(trx, generation, keys);
   }
 
   async goLive(lock) {
-    await rebuildCells(this, this.#changedCells);
-    await this.#ensureLookupIndexes();
+    const keys = this.#changedCells;
+    const sizes = await sizesOf(this.db, keys);
+    this.expectPlaces([...sizes.values()].reduce((sum, size) => sum + size, 0));
+    await this.#stage('rebuildCells', siblingBatches(keys, sizes));
+    await rebuildTalliesAbove(this, keys);
+    await this.ensureLookupIndexes();
     await writeTransaction(this.db, async trx => {
       await lock.assertHeld();
       await this.#replayReviews(trx);
       await updateState(trx, { generation: this.generation, staging: 0 });
     });
   }
+
+  close = () => this.#pool?.close();
 }
 
 async function abandonStaging(db) {
@@ -170,10 +189,11 @@ export async function revise(db, change) {
       'Another import is running on this database. Try again when it ends.',
     );
   }
+  let revision;
   try {
     await abandonStaging(db);
     await writeTransaction(db, trx => updateState(trx, { staging: 1 }));
-    const revision = new Revision(db, await readState(db));
+    revision = new Revision(db, await readState(db));
     const result = await change(revision);
     await revision.goLive(lock);
     await deleteRetiredRows(db).catch(ignore);
@@ -182,6 +202,7 @@ export async function revise(db, change) {
     await abandonStaging(db).catch(ignore);
     throw error;
   } finally {
+    await revision?.close();
     await lock.release();
   }
 }

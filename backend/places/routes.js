@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { CATEGORIES, categoryById } from '../../domain/categories.js';
-import { UserError } from '../errors.js';
+import { notFound, UserError } from '../errors.js';
 import {
   parseBaseCell,
   parseBox,
@@ -66,7 +66,7 @@ export function placesRoutes({ db }) {
     const place = await findPlace(db, req.params.id, { includeRemoved: true });
     if (!place || place.removed) {
       const message = place ? 'This place was removed.' : 'No such place.';
-      throw new UserError(message, { status: 404, code: 'not_found' });
+      throw notFound(message);
     }
     await sendValue(req, res, { place });
   });

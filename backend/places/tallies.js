@@ -2,13 +2,7 @@
 // 16 × 16 buckets, and holds a line for each bucket and category that has
 // places: three counts and their mean position.
 import { toMicro } from '../../domain/cells.js';
-import {
-  bytesType,
-  insertRows,
-  isOneOf,
-  retire,
-  visibleAt,
-} from '../db/index.js';
+import { insertRows, isOneOf, retire, visibleAt } from '../db/index.js';
 import { cellOfKey, keyOf } from './keys.js';
 
 export const TALLY_LEVELS = [2, 4, 6, 8, 10];
@@ -180,13 +174,7 @@ export async function storeTallies(trx, generation, level, tallies) {
   await retire(trx, 'tallies', generation, eb =>
     eb.and([eb('level', '=', level), isOneOf(trx, 'key', keys)]),
   );
-  const columns = {
-    level: 'integer',
-    born: 'integer',
-    key: 'integer',
-    categories: 'text',
-    buckets: bytesType(trx),
-  };
+  const columns = ['level', 'born', 'key', 'categories', 'buckets'];
   const rows = tallies.map(tally => [level, generation, ...tally]);
   await insertRows(trx, 'tallies', columns, rows);
 }

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { OWNERSHIP_STATUSES, isFlagged } from '../../domain/statuses.js';
-import { selectPlaces } from '../places/index.js';
-
-const UNFLAGGED = OWNERSHIP_STATUSES.filter(status => !isFlagged(status));
+import { isIndependent, selectPlaces } from '../places/index.js';
 
 const toPick = row => ({
   id: row.id,
@@ -27,7 +24,7 @@ export async function countPicks(db) {
     .selectFrom('picks')
     .select(eb => eb.fn.countAll().as('count'))
     .executeTakeFirstOrThrow();
-  return Number(count);
+  return count;
 }
 
 export async function upsertPick(trx, pick, now) {
@@ -79,7 +76,7 @@ export function setCategoryReady(trx, categoryId, isReady, now) {
 export const independentPlaces = (db, { name = '', zip, categoryId, limit }) =>
   selectPlaces(db, query =>
     query
-      .where('status', 'in', UNFLAGGED)
+      .where(isIndependent)
       // SQLite's LIKE cannot use the index; the lower bound can.
       .where('name_key', '>=', name)
       .where('name_key', 'like', `${name}%`)

@@ -5,7 +5,7 @@ import { MAX_PICK_NOTE_LENGTH } from '../../domain/membership.js';
 import { foldText } from '../../domain/text.js';
 import { optionalUser, requireReviewer } from '../auth/index.js';
 import { writeTransaction } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { notFound } from '../errors.js';
 import { parseInput } from '../http/index.js';
 import { membershipOf } from '../membership/index.js';
 import { findCandidates, listPicks, savePick } from './picks.js';
@@ -34,12 +34,6 @@ const candidateQuerySchema = z.object({
     .regex(/^\d{5}$/, 'A ZIP code has 5 digits.')
     .optional(),
 });
-
-const noSuch = thing =>
-  new UserError(`There is no such ${thing}.`, {
-    status: 404,
-    code: 'not_found',
-  });
 
 export function recommendationsRoutes(context) {
   const { db, now } = context;
@@ -89,7 +83,7 @@ export function recommendationsRoutes(context) {
       const { data: id } = z.uuid().safeParse(req.params.id);
       const wasThere =
         id && (await writeTransaction(db, trx => deletePick(trx, id)));
-      if (!wasThere) throw noSuch('pick');
+      if (!wasThere) throw notFound('There is no such pick.');
       res.status(204).end();
     },
   );
@@ -97,7 +91,7 @@ export function recommendationsRoutes(context) {
   router.post('/admin/categories/:id', reviewersOnly, async (req, res) => {
     const { id } = req.params;
     const { recommendationsReady } = parseInput(readinessSchema, req.body);
-    if (!categoryById(id)) throw noSuch('category');
+    if (!categoryById(id)) throw notFound('There is no such category.');
     await writeTransaction(db, trx =>
       setCategoryReady(trx, id, recommendationsReady, now()),
     );

@@ -84,7 +84,7 @@ export async function reportsByStatus(db, { status, limit, offset }) {
     reviewerEmail: row.reviewer_email,
     changes: JSON.parse(row.changes),
   }));
-  return { reports, total: Number(total) };
+  return { reports, total };
 }
 
 export async function recordDecision(trx, id, decision, now) {

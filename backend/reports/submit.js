@@ -5,7 +5,7 @@ import {
   REPORT_MESSAGES,
 } from '../../domain/reportWording.js';
 import { writeTransaction } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { notFound, UserError } from '../errors.js';
 import { findPlace } from '../places/index.js';
 import { requireState } from './position.js';
 import { insertReport, reportsOfUser } from './queries.js';
@@ -37,10 +37,7 @@ function checkLimits(draft, pending, now) {
 async function nameOfPlace(db, placeId) {
   const place = await findPlace(db, placeId);
   if (place) return place.name;
-  throw new UserError('This place was removed.', {
-    status: 404,
-    code: 'not_found',
-  });
+  throw notFound('This place was removed.');
 }
 
 export async function submitReport({ db, now }, userId, draft) {

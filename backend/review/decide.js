@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { writeTransaction } from '../db/index.js';
-import { UserError } from '../errors.js';
+import { notFound, UserError } from '../errors.js';
 import { findPlace, reviewPlace } from '../places/index.js';
 import { findReport, recordDecision, requireState } from '../reports/index.js';
 import {
@@ -13,7 +13,7 @@ import {
 async function pendingReport(trx, id) {
   const report = z.guid().safeParse(id).success && (await findReport(trx, id));
   if (!report) {
-    throw new UserError('No such report.', { status: 404, code: 'not_found' });
+    throw notFound('No such report.');
   }
   if (report.status !== 'pending') {
     throw new UserError(`This report was already ${report.status}.`, {

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { boxContains } from '../../../domain/cells.js';
 import { removeBasemap, saveBasemap } from '../../basemap/index.js';
 import { isOneOf } from '../../db/index.js';
+import { inBatches } from '../../inBatches.js';
 import { hasPlaces } from '../../places/index.js';
 import { isEditorsId, osmIdOfKey } from '../read/elements.js';
 import { Spool } from '../scratch.js';
@@ -94,24 +95,15 @@ export class ExtractMerge {
 
   /** Gives the newer imports that would have superseded this file. */
   async #storePlaces(progress) {
-    const { findings, dataTime } = this.#extract;
-    const observedAt = (dataTime ?? new Date().toISOString()).slice(0, 10);
-    const total = findings.countPlaces();
-    const isFirst =
-      this.#imports.length === 0 && !(await hasPlaces(this.#revision.db));
+    const total = this.#extract.findings.countPlaces();
     const undecided = new Spool(BATCH_SIZE);
+    this.#revision.expectPlaces(total);
     try {
-      let done = 0;
-      for (const batch of findings.placeBatches(BATCH_SIZE)) {
-        for (const facts of batch) {
-          facts.observedAt = observedAt;
-          this.#reach.add(facts);
-        }
-        const unknown = isFirst ? batch : await this.#updateKnown(batch);
-        if (this.#newerImports.length === 0) await this.#add(unknown);
-        else unknown.forEach(facts => undecided.push(facts));
-        progress('Storing', (done += batch.length), total);
-      }
+      await this.#revision.saveLists(
+        this.#changedEntries(undecided, done =>
+          progress('Storing', done, total),
+        ),
+      );
 
       // A shop that a newer file of the same area lacks has closed since.
       const stillOpen = total - this.#countKnownGone;
@@ -123,7 +115,7 @@ export class ExtractMerge {
           facts => !outdating.some(newer => isWithinReach(newer.reach, facts)),
         );
         this.counts.older += batch.length - current.length;
-        await this.#add(current);
+        await this.#revision.save(await this.#newEntries(current));
       }
       return outdating;
     } finally {
@@ -131,8 +123,31 @@ export class ExtractMerge {
     }
   }
 
-  /** Updates the places that the batch continues, and gives the facts of new ones. */
-  async #updateKnown(batch) {
+  /** Lists of entries to save. Unknown places wait in `undecided` if a newer file may rule them out. */
+  async *#changedEntries(undecided, onDone) {
+    const { findings, dataTime } = this.#extract;
+    const observedAt = (dataTime ?? new Date().toISOString()).slice(0, 10);
+    const isFirst =
+      this.#imports.length === 0 && !(await hasPlaces(this.#revision.db));
+    if (!isFirst) await this.#revision.ensureLookupIndexes();
+    let done = 0;
+    for (const batch of inBatches(findings.placesByCell(), BATCH_SIZE)) {
+      for (const facts of batch) {
+        facts.observedAt = observedAt;
+        this.#reach.add(facts);
+      }
+      const { updates, unknown } = isFirst
+        ? { updates: [], unknown: batch }
+        : await this.#matchKnown(batch);
+      yield updates;
+      if (this.#newerImports.length === 0) yield this.#newEntries(unknown);
+      else unknown.forEach(facts => undecided.push(facts));
+      onDone((done += batch.length));
+    }
+  }
+
+  /** The entries that the batch changes, and the facts of places not yet stored. */
+  async #matchKnown(batch) {
     const unknown = [];
     const updates = [];
     for (const { facts, entry, replaced } of await this.#matcher.match(batch)) {
@@ -157,12 +172,11 @@ export class ExtractMerge {
         updates.push({ ...entry, facts, importId: this.#id, removed: false });
       }
     }
-    await this.#revision.save(updates);
-    return unknown;
+    return { updates, unknown };
   }
 
-  async #add(batch) {
-    if (batch.length === 0) return;
+  async #newEntries(batch) {
+    if (batch.length === 0) return [];
     const first = await this.#revision.newSerials(batch.length);
     const entries = batch.map((facts, index) => ({
       serial: first + index,
@@ -174,8 +188,8 @@ export class ExtractMerge {
       this.#held.add(serial);
       this.#matcher.claim(serial);
     }
-    await this.#revision.save(entries);
     this.counts.added += entries.length;
+    return entries;
   }
 
   async #entriesWith(column, values) {

@@ -1,4 +1,6 @@
 /** A fault in a file. The message continues the sentence "Cannot import FILE: ". */
-export class ExtractError extends Error {}
+export class ExtractError extends Error {
+  name = 'ExtractError';
+}
 
 export const CUT_OFF = 'the file is cut off. Download it again.';

@@ -35,6 +35,34 @@ function columnFor(field, length) {
   return columns[field];
 }
 
+/** The busiest loop of a read, so the usual steps of up to three bytes skip the library. */
+function addUpSteps(pbf, end, sums) {
+  const bytes = pbf.buf;
+  let length = 0;
+  let sum = 0;
+  let at = pbf.pos;
+  while (at < end) {
+    let zigzag = bytes[at];
+    if (zigzag < 0x80) {
+      at += 1;
+    } else if (bytes[at + 1] < 0x80) {
+      zigzag = (zigzag & 0x7f) | (bytes[at + 1] << 7);
+      at += 2;
+    } else if (bytes[at + 2] < 0x80) {
+      zigzag =
+        (zigzag & 0x7f) | ((bytes[at + 1] & 0x7f) << 7) | (bytes[at + 2] << 14);
+      at += 3;
+    } else {
+      pbf.pos = at;
+      sums[length++] = sum += pbf.readSVarint();
+      at = pbf.pos;
+      continue;
+    }
+    sums[length++] = sum += (zigzag >>> 1) ^ -(zigzag & 1);
+  }
+  return length;
+}
+
 /**
  * One block of elements. A message is first read as the position of each of
  * its fields, and only the fields that are then asked for are decoded.
@@ -106,9 +134,7 @@ export class Block {
     const pbf = this.#pbf;
     const end = fields[field] ? this.#enter(fields[field]) : pbf.pos;
     const sums = columnFor(field, end - pbf.pos);
-    let length = 0;
-    for (let sum = 0; pbf.pos < end;) sums[length++] = sum += pbf.readSVarint();
-    return sums.subarray(0, length);
+    return sums.subarray(0, addUpSteps(pbf, end, sums));
   }
 
   #lat = value => (this.#latOffset + this.#granularity * value) / NANODEGREES;

@@ -1,21 +1,22 @@
-import { availableParallelism } from 'node:os';
+import { inBatches } from '../../../inBatches.js';
+import { overlap, workerCount, WorkerPool } from '../../../workers.js';
+import { ExtractError } from '../ExtractError.js';
 import { lowerBound, newPositions } from '../positions.js';
 import { decoding, listBlobs, readBlob, readHeaderBlock } from './blobs.js';
 import { runTask } from './tasks.js';
-import { WorkerPool } from './WorkerPool.js';
 
-// Below this, starting threads takes longer than reading the file.
+const WORKER = new URL('./worker.js', import.meta.url);
+// Below this, starting a thread takes longer than reading the file.
 const BYTES_PER_WORKER = 4 * 2 ** 20;
-const MAX_WORKERS = 4;
-const BLOBS_PER_JOB = 2;
-const JOBS_AHEAD = MAX_WORKERS * 3;
+const BLOBS_PER_JOB = 4;
+const JOBS_PER_WORKER = 4;
 
-const workersFor = ({ size }) =>
-  Math.min(
-    MAX_WORKERS,
-    availableParallelism(),
-    Math.floor(size / BYTES_PER_WORKER),
-  );
+// An error from another thread has lost its class.
+function rethrowAsOurs(error) {
+  throw error.name === ExtractError.name
+    ? new ExtractError(error.message)
+    : error;
+}
 
 /** Reads every block once, then only those that hold the ways and nodes it needs. */
 export class PbfExtract {
@@ -23,33 +24,32 @@ export class PbfExtract {
   #pool;
   #blobs = [];
 
-  constructor(file, withBasemap, workers = workersFor(file)) {
+  constructor(
+    file,
+    withBasemap,
+    workers = workerCount(file.size / BYTES_PER_WORKER),
+  ) {
     this.#file = file;
     this.withBasemap = withBasemap;
-    this.#pool = workers > 1 ? new WorkerPool(workers) : null;
+    this.#pool = workers > 1 ? new WorkerPool(WORKER, workers) : null;
   }
 
   /** Calls `onResult(result, blob)` in file order, with few results held at once. */
-  async #forEachBlob(blobs, task, input, onResult) {
-    const running = [];
-    const finishOldest = async () => {
-      const { job, results } = running.shift();
-      (await results).forEach((result, i) => onResult?.(result, job.blobs[i]));
-    };
-    for (let start = 0; start < blobs.length; start += BLOBS_PER_JOB) {
-      const job = {
-        task,
+  #forEachBlob(allBlobs, task, input, onResult) {
+    const pool = this.#pool;
+    return overlap(
+      inBatches(allBlobs, BLOBS_PER_JOB),
+      pool ? pool.size * JOBS_PER_WORKER : 1,
+      async blobs => {
         // The base map can be given up part-way through a file.
-        input: { fd: this.#file.fd, withBasemap: this.withBasemap, ...input },
-        blobs: blobs.slice(start, start + BLOBS_PER_JOB),
-      };
-      const results = this.#pool?.run(job) ?? Promise.resolve(runTask(job));
-      // A failure is reported when its turn comes, not as an unhandled one.
-      results.catch(() => {});
-      running.push({ job, results });
-      if (running.length > (this.#pool ? JOBS_AHEAD : 0)) await finishOldest();
-    }
-    while (running.length > 0) await finishOldest();
+        const { withBasemap } = this;
+        const { fd } = this.#file;
+        const job = { task, blobs, input: { fd, withBasemap, ...input } };
+        return pool ? pool.run(job).catch(rethrowAsOurs) : runTask(job);
+      },
+      (results, blobs) =>
+        results.forEach((result, i) => onResult?.(result, blobs[i])),
+    );
   }
 
   async scan(onItem, onBytes) {

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { revise } from '../../backend/places/index.js';
+import { seededRandom } from '../../backend/sample/index.js';
+import { overlap } from '../../backend/workers.js';
+import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
+import { consistentPlaces, editPlace } from '../support/places.js';
+
+const AWKWARD = 'Tab\tback\\slash \\N "quoted"\r\nnew line é 😀';
+
+function scatteredFacts(count) {
+  const random = seededRandom(7);
+  return Array.from({ length: count }, (_, index) =>
+    makeFacts({
+      name: random.pick(['Starbucks', `Shop ${index}`, AWKWARD]),
+      street: random.pick([`${index} Oak Street`, `1 ${AWKWARD}`]),
+      city: random.pick(['Elmton', AWKWARD]),
+      lat: 40 + random.below(3000) / 1000,
+      lon: -100 + random.below(3000) / 1000,
+    }),
+  );
+}
+
+const onThreads = (db, change) =>
+  revise(db, revision => {
+    revision.expectPlaces(Infinity);
+    return change(revision);
+  });
+
+async function add(revision, factsList) {
+  const first = await revision.newSerials(factsList.length);
+  await revision.save(
+    factsList.map((facts, index) => ({ serial: first + index, facts })),
+  );
+}
+
+async function everythingServed(server) {
+  const get = async path => (await server.request('GET', path)).body;
+  const places = await consistentPlaces(server);
+  return {
+    places: places.map(({ id, updatedAt, ...place }) => place),
+    clusters: await get('/clusters?bbox=-99.37,40.11,-97.53,42.9'),
+    addresses: await get('/geocode?q=1+tab+back&bbox=-99,41,-98.96,41.04'),
+  };
+}
+
+eachDatabase('staging on threads', ({ startTestServer }) => {
+  test('serves what one thread would, awkward text included', async t => {
+    const factsList = scatteredFacts(4500);
+    const [alone, shared] = [
+      await startTestServer(t),
+      await startTestServer(t),
+    ];
+    await seedPlaces(alone.db, factsList);
+    await onThreads(shared.db, revision => add(revision, factsList));
+
+    const served = await everythingServed(shared);
+    assert.deepEqual(served, await everythingServed(alone));
+    assert.deepEqual(
+      served.places.map(({ name, street }) => [name, street]),
+      factsList.map(({ name, street }) => [name, street]),
+    );
+    assert.ok(served.addresses.addresses[0].label.includes('back\\slash \\N'));
+  });
+
+  test('keeps the reviews that race it', async t => {
+    const server = await startTestServer(t);
+    const places = await seedPlaces(server.db, scatteredFacts(3000));
+    let isRevising = true;
+    const revising = onThreads(server.db, revision =>
+      revision.saveChanges(revision.scan(), entry => ({
+        ...entry,
+        facts: { ...entry.facts, categoryId: 'vet' },
+      })),
+    ).finally(() => (isRevising = false));
+    let closedCount = 0;
+    while (isRevising && closedCount < 400) {
+      const { id } = places[closedCount++ * 7];
+      await editPlace(server.db, id, { closed: true });
+      await sleep(5);
+    }
+    await revising;
+    const left = await consistentPlaces(server);
+    assert.equal(left.length, places.length - closedCount);
+    assert.ok(left.every(place => place.categoryId === 'vet'));
+  });
+
+  test('a failure on one thread leaves no row behind', async t => {
+    const server = await startTestServer(t);
+    const factsList = scatteredFacts(4500);
+    factsList[1200].categoryId = null;
+    await assert.rejects(
+      onThreads(server.db, revision => add(revision, factsList)),
+      { code: /^(SQLITE_CONSTRAINT_NOTNULL|23502)$/ },
+    );
+    const { rows } = await sql`select serial from places`.execute(server.db);
+    assert.deepEqual(rows, []);
+  });
+});
+
+test('overlapped jobs report in order, and a failure waits for the rest', async () => {
+  const reported = [];
+  const finished = [];
+  const work = async delay => {
+    await sleep(delay);
+    if (delay === 2) throw new Error('Refused');
+    return finished.push(delay) && delay;
+  };
+  await assert.rejects(
+    overlap([30, 1, 2, 60], 4, work, result => reported.push(result)),
+    /Refused/,
+  );
+  assert.deepEqual(reported, [30, 1]);
+  assert.ok(finished.includes(60));
+});
