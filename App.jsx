@@ -1,13 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { queryClient } from './src/api/client';
 import { watchConnection } from './src/api/connection';
-import { ToastHost } from './src/components';
-import { startSession } from './src/features/auth';
+import { GestureRoot, ToastHost } from './src/components';
+import { startSession } from './src/features/session';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { store } from './src/store';
 import { restoreDeviceState } from './src/store/deviceState';
@@ -34,13 +33,13 @@ export default function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <Provider store={store}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider>{isRestored && <ThemedApp />}</SafeAreaProvider>
         </QueryClientProvider>
       </Provider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -15,12 +15,8 @@ import { Text } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { Provider } from 'react-redux';
 import { api, queryClient } from '../../src/api/client';
-import {
-  SignInScreen,
-  signOut,
-  startSession,
-  useSession,
-} from '../../src/features/auth';
+import { SignInScreen } from '../../src/features/auth';
+import { signOut, startSession, useSession } from '../../src/features/session';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { store } from '../../src/store';
 

@@ -5,24 +5,10 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { SignInScreen } from '../features/auth';
-import {
-  CategoryGridScreen,
-  SavedScreen,
-  TopListScreen,
-} from '../features/lists';
 import { MapScreen } from '../features/map';
-import { MembershipScreen, PicksScreen } from '../features/membership';
-import { MyReportsScreen, ReportScreen } from '../features/reports';
-import { SearchScreen } from '../features/search';
-import {
-  CreditsScreen,
-  MoreScreen,
-  PrivacyScreen,
-  SettingsScreen,
-} from '../features/settings';
 import { useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
+import { lazyScreen } from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -32,8 +18,8 @@ const NO_HEADER = { headerShown: false };
 function TopListsTab() {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
-      <Stack.Screen name="Categories" getComponent={() => CategoryGridScreen} />
-      <Stack.Screen name="TopList" getComponent={() => TopListScreen} />
+      <Stack.Screen {...lazyScreen('Categories')} />
+      <Stack.Screen {...lazyScreen('TopList')} />
     </Stack.Navigator>
   );
 }
@@ -56,20 +42,17 @@ function HomeTabs() {
         options={{ title: 'Top lists', icon: 'list-ol' }}
       />
       <Tabs.Screen
-        name="Picks"
-        getComponent={() => PicksScreen}
+        {...lazyScreen('Picks')}
         options={{ title: 'Picks', icon: 'star-o' }}
       />
       <Tabs.Screen
-        name="More"
-        getComponent={() => MoreScreen}
+        {...lazyScreen('More')}
         options={{ title: 'More', icon: 'ellipsis-h' }}
       />
     </Tabs.Navigator>
   );
 }
 
-// With inline requires, `getComponent` loads a screen's code when it is opened.
 export function AppNavigator() {
   const { isDark, colors } = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -81,15 +64,15 @@ export function AppNavigator() {
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
-        <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
-        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
-        <Stack.Screen name="MyReports" getComponent={() => MyReportsScreen} />
-        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-        <Stack.Screen name="Membership" getComponent={() => MembershipScreen} />
-        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
-        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        <Stack.Screen {...lazyScreen('Search')} />
+        <Stack.Screen {...lazyScreen('Saved')} />
+        <Stack.Screen {...lazyScreen('Report')} />
+        <Stack.Screen {...lazyScreen('MyReports')} />
+        <Stack.Screen {...lazyScreen('SignIn')} />
+        <Stack.Screen {...lazyScreen('Membership')} />
+        <Stack.Screen {...lazyScreen('Settings')} />
+        <Stack.Screen {...lazyScreen('Privacy')} />
+        <Stack.Screen {...lazyScreen('Credits')} />
       </Stack.Navigator>
     </NavigationContainer>
   );

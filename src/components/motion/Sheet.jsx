@@ -14,20 +14,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsFocused } from '@react-navigation/native';
-import { SHEET_RADIUS, useTheme } from '../theme';
-import { IconButton } from './buttons/IconButton';
+import { useTheme } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
 import { styles } from './Sheet.styles';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 const MOTION = { duration: 220 };
 const FLING_SECONDS = 0.15;
-// Room for the map's attribution, which has to stay in sight.
-const MAP_STRIP = 40;
-
-export const sheetHeights = room => ({
-  resting: Math.round(Math.min(room * 0.6, 430 + SHEET_RADIUS)),
-  expanded: room - MAP_STRIP,
-});
 
 /**
  * A bottom sheet that is dragged by its header between two `heights`, or down

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-// The token stays out of the store; see features/auth/session.js.
+// The token stays out of the store; see features/session.
 const sessionSlice = createSlice({
   name: 'session',
   initialState: { user: null, isRestoring: true },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../../api/client';
 import { showFailure } from '../../../components';
-import { beginSession } from '../session';
+import { beginSession } from '../../session';
 
 const isRefusal = error => error.response?.status < 500;
 

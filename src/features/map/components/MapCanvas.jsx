@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { wrapLongitude } from '../../../../domain/cells';
+import { PIN_SCALE } from '../../../assets/pinArt';
 import { PIN_IMAGES } from '../../../assets/pins';
 import { MAPBOX_TOKEN } from '../../../config';
 import { useTheme } from '../../../theme';
@@ -19,7 +20,10 @@ import { MapUnavailable } from './MapUnavailable';
 
 const SETTLE_MS = 150;
 const PIN_SOURCES = Object.fromEntries(
-  Object.entries(PIN_IMAGES).map(([id, image]) => [id, { image, scale: 3 }]),
+  Object.entries(PIN_IMAGES).map(([id, image]) => [
+    id,
+    { image, scale: PIN_SCALE },
+  ]),
 );
 
 let mapboxStarted;

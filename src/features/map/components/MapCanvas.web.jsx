@@ -1,5 +1,4 @@
 // The map adapter's browser side. MapCanvas.jsx describes the props.
-import { Asset } from 'expo-asset';
 import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import {
   Component,
@@ -11,7 +10,9 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { wrapLongitude } from '../../../../domain/cells';
+import { PIN_SCALE } from '../../../assets/pinArt';
 import { PIN_IMAGES } from '../../../assets/pins';
+import { loadDeferredModules } from '../../../components/deferred';
 import { useTheme } from '../../../theme';
 import { withBaseMap } from '../data/baseLayers';
 import { moveDuration } from '../data/camera';
@@ -35,8 +36,10 @@ const viewOf = map => ({
 });
 
 async function addPinImage(map, id) {
-  const { data } = await map.loadImage(Asset.fromModule(PIN_IMAGES[id]).uri);
-  if (!map.hasImage(id)) map.addImage(id, data, { pixelRatio: 3 });
+  const image = new Image();
+  image.src = PIN_IMAGES[id].uri;
+  await image.decode();
+  map.addImage(id, image, { pixelRatio: PIN_SCALE });
 }
 
 function createMap(container, { lat, lon, zoom }, sourceIds) {
@@ -62,9 +65,7 @@ function createMap(container, { lat, lon, zoom }, sourceIds) {
   map.keyboard.disableRotation();
   // Each tile asks for the pins it lacks, so most are asked for many times.
   const loads = {};
-  map.setMissingStyleImageResolver(
-    id => (loads[id] ??= addPinImage(map, id).finally(() => delete loads[id])),
-  );
+  map.setMissingStyleImageResolver(id => (loads[id] ??= addPinImage(map, id)));
   return map;
 }
 
@@ -163,6 +164,10 @@ function MapLibreCanvas({
     map.triggerRepaint();
     return () => idle.unsubscribe();
   }, [map, isLoading, hasDrawnPlaces]);
+
+  useEffect(() => {
+    if (hasDrawnPlaces) loadDeferredModules();
+  }, [hasDrawnPlaces]);
 
   const moveTo = useEffectEvent(({ lat, lon, zoom }) => {
     map.resize();

@@ -1,10 +1,18 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { sheetHeights } from '../../../components';
 import {
   destinationChosen,
   placeSelected,
 } from '../../../store/slices/mapSlice';
+import { SHEET_RADIUS } from '../../../theme';
+
+// Room for the map's attribution, which has to stay in sight.
+const MAP_STRIP = 40;
+
+const sheetHeights = room => ({
+  resting: Math.round(Math.min(room * 0.6, 430 + SHEET_RADIUS)),
+  expanded: room - MAP_STRIP,
+});
 
 /**
  * Which sheet lies over the map: the selected place's card, else a `panel` of

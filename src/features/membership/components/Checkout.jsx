@@ -9,7 +9,7 @@ import {
   SectionLabel,
   Text,
 } from '../../../components';
-import { useSession } from '../../auth';
+import { useSession } from '../../session';
 import { UNAVAILABLE_MESSAGE } from '../billing';
 import { useCheckout } from '../hooks/useCheckout';
 import { formatTier, isRenewing } from '../wording';

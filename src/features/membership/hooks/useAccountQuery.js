@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useSession } from '../../auth';
+import { useSession } from '../../session';
 
 /**
  * A query kept apart for each account. Tabs stay mounted, so it refreshes

@@ -1,5 +1,5 @@
 import { Screen, SkeletonRows } from '../../../components';
-import { useSession } from '../../auth';
+import { useSession } from '../../session';
 import { Checkout } from '../components/Checkout';
 import { EarlyCategories } from '../components/EarlyCategories';
 import { LoadFailure } from '../components/LoadFailure';

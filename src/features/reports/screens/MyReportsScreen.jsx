@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { errorMessage } from '../../../api/client';
 import { EmptyState, Notice, Screen, SkeletonRows } from '../../../components';
 import { GUTTER } from '../../../theme';
-import { useSession } from '../../auth';
+import { useSession } from '../../session';
 import { myReportsQuery } from '../api/reports';
 import { ReportCard } from '../components/ReportCard';
 

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../../api/client';
 import { MenuRow, Notice, showFailure, showToast } from '../../../components';
-import { forgetSession, signOut, useSession } from '../../auth';
+import { forgetSession, signOut, useSession } from '../../session';
 import { membershipSummary, useMembership } from '../../membership';
 import { openLink } from '../../place';
 import { DeletionPrompt } from './DeletionPrompt';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuRow, Screen, SkeletonRows } from '../../../components';
-import { useSession } from '../../auth';
+import { useSession } from '../../session';
 import { membershipSummary, useMembership } from '../../membership';
 
 export function MoreScreen() {

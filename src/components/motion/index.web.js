@@ -1,0 +1,9 @@
+import { deferredModule } from '../deferred';
+
+// In a browser, gestures need nothing at the root.
+export { View as GestureRoot } from 'react-native';
+
+const part = deferredModule('motion', () => import('./parts'));
+
+export const FadeInSection = part('FadeInSection');
+export const Sheet = part('Sheet');

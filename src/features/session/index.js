@@ -1,0 +1,2 @@
+export { beginSession, forgetSession, signOut, startSession } from './session';
+export { useSession } from './useSession';
