@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { queryClient } from './src/api/client';
 import { watchConnection } from './src/api/connection';
 import { GestureRoot, ToastHost } from './src/components';
+import { prepareMap } from './src/features/map';
 import { startSession } from './src/features/session';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { store } from './src/store';
@@ -28,7 +29,10 @@ export default function App() {
 
   useEffect(() => {
     startSession();
-    restoreDeviceState(store).finally(() => setRestored(true));
+    restoreDeviceState(store).finally(() => {
+      prepareMap();
+      setRestored(true);
+    });
     return watchConnection();
   }, []);
 

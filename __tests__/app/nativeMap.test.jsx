@@ -197,3 +197,20 @@ test('without a Mapbox token the app explains that and still runs', async () => 
   fireEvent.press(screen.getByRole('tab', { name: 'Top lists' }));
   expect(await screen.findByText('Bookstores')).toBeTruthy();
 });
+
+test('launch asks for the first view’s cells, in their fixed order, before Mapbox reports one', async () => {
+  // Just north-east of a corner that four cells share.
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 41.0005, longitude: -99.9995, accuracy: 20 },
+  });
+  render(<App />);
+  await pass(100);
+  expect(requests.filter(url => /bbox=-100\./.test(url))).toEqual(
+    [
+      '-100.04,40.96,-100.00,41.00',
+      '-100.04,41.00,-100.00,41.04',
+      '-100.00,40.96,-99.96,41.00',
+      '-100.00,41.00,-99.96,41.04',
+    ].map(box => `/places?bbox=${box}&format=packed`),
+  );
+});

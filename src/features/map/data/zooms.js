@@ -1,4 +1,4 @@
-import { cellSize, MAX_CELL_LEVEL } from '../../../../domain/cells';
+import { cellSize, MAX_CELL_LEVEL } from '../../../../domain/cells.js';
 
 export const MIN_ZOOM = 1.5;
 export const PINS_ZOOM = 12;
@@ -15,6 +15,14 @@ const degreesPerPoint = zoom => 360 / (WORLD_POINTS * 2 ** zoom);
 
 export const wholeCountryZoom = width =>
   Math.min(4, Math.log2((degreesPerPoint(0) * width) / LOWER_48_DEGREES));
+
+/** The box that a screen of a size in points shows around a centre. */
+export function boxOnScreen({ lat, lon }, zoom, { width, height }) {
+  const half = degreesPerPoint(zoom) / 2;
+  const across = width * half;
+  const up = height * half * Math.cos((lat * Math.PI) / 180);
+  return [lon - across, lat - up, lon + across, lat + up];
+}
 
 /** The cell level at which a few requests cover a phone's screen. */
 export function clusterLevel(zoom) {

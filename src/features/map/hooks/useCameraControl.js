@@ -10,7 +10,6 @@ const REFRESH_POSITION_MS = 60_000;
 
 function useFreshPosition() {
   useEffect(() => {
-    locateDevice();
     const refresh = () =>
       AppState.currentState === 'active' && locateDevice({ mayAsk: false });
     const timer = setInterval(refresh, REFRESH_POSITION_MS);
