@@ -29,7 +29,7 @@ export default function App() {
 
   useEffect(() => {
     startSession();
-    restoreDeviceState(store).finally(() => {
+    restoreDeviceState(store).then(() => {
       prepareMap();
       setRestored(true);
     });

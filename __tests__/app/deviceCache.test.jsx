@@ -33,3 +33,10 @@ test('a failed write leaves no stale answer, and later writes go on', async () =
   expect(await readAnswer('/a')).toBeNull();
   expect(await readAnswer('/b')).toBe('kept');
 });
+
+test('an unreadable index lists nothing, so that search goes on to the server', async () => {
+  await saveAnswer('/a', 'kept');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('unreadable'));
+  expect(await savedUrls()).toEqual([]);
+  expect(await savedUrls()).toEqual(['/a']);
+});

@@ -43,4 +43,8 @@ export function saveAnswer(url, text) {
 export const readAnswer = url =>
   AsyncStorage.getItem(entryKey(url)).catch(() => null);
 
-export const savedUrls = async () => [...(await readIndex()).keys()];
+export const savedUrls = () =>
+  readIndex().then(
+    sizes => [...sizes.keys()],
+    () => [],
+  );
