@@ -14,6 +14,7 @@ import { packPlaces } from '../../domain/packed';
 import { api } from '../../src/api/client';
 import { store } from '../../src/store';
 import { placeSelected } from '../../src/store/slices/mapSlice';
+import { VET } from './vet';
 
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
@@ -33,42 +34,6 @@ jest.mock('../../src/config', () => ({
 const config = jest.requireMock('../../src/config');
 
 const HERE = { latitude: 39.812345, longitude: -98.581234, accuracy: 20 };
-const VET = {
-  id: '0b5e0000-0000-8000-8000-000000000001',
-  osmId: null,
-  name: 'Elm Vet',
-  categoryId: 'vet',
-  lat: 39.8125,
-  lon: -98.5811,
-  street: '1 Elm Street',
-  city: 'Exampleton',
-  state: 'KS',
-  zip: null,
-  phone: '+17855550101',
-  otherPhones: [],
-  website: null,
-  openingHours: null,
-  keywords: [],
-  ownershipStatus: 'private_equity',
-  ownerName: 'Acme Partners',
-  ownerVia: null,
-  ownerStake: null,
-  ownershipChangedAt: '2021-03-01',
-  ownershipChangedPrecision: 'month',
-  ownershipScope: 'location',
-  brandName: null,
-  localBanner: null,
-  sources: [
-    {
-      sourceType: 'partner_dataset',
-      sourceName: 'Partner list',
-      url: null,
-      retrievedAt: '2026-01-02',
-    },
-  ],
-  updatedAt: '2026-01-02T00:00:00.000Z',
-};
-
 let requests;
 
 function answer(url) {

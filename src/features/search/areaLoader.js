@@ -4,13 +4,12 @@ import {
   createPlaceIndex,
   quartersOf,
 } from '../../../domain/search';
+import { pause } from '../../api/pause';
 import { cachedPlaces } from '../place';
 import { fetchAreaCell, rememberedAreaCell } from './api/areaCell';
 
 // Indexing pauses this often, so typing stays smooth on a slow phone.
 const PLACES_PER_SLICE = 400;
-
-const pause = () => new Promise(resolve => setTimeout(resolve));
 
 /**
  * Fills an index with the places saved on the device, then with the coarse

@@ -5,12 +5,14 @@ import {
 } from '../../../../domain/cells';
 import { unpackPlaces } from '../../../../domain/packed';
 import { api, queryClient } from '../../../api/client';
+import { pause } from '../../../api/pause';
 import { store } from '../../../store';
 import { placesRefreshed } from '../../../store/slices/watchedSlice';
 import { readAnswer, savedUrls } from './deviceCache';
 import { savedAnswerQuery } from './savedAnswerQuery';
 
 const CELL_URL = /^\/places\?bbox=([^&]+)/;
+const PLACES_PER_PAUSE = 1000;
 
 const cellUrl = cell => `/places?bbox=${cellId(cell)}&format=packed`;
 
@@ -30,9 +32,25 @@ export const nearestQuery = (cell, categoryId) =>
     unpackPlaces,
   );
 
+/** A large cell comes as one pack for each small one. Typing goes on between them. */
+async function unpackWithPauses(body) {
+  const parts = [];
+  let sincePause = Infinity;
+  for (const pack of body) {
+    if (sincePause >= PLACES_PER_PAUSE) {
+      await pause();
+      sincePause = 0;
+    }
+    const places = unpackPlaces([pack]);
+    parts.push(places);
+    sincePause += places.length;
+  }
+  return [].concat(...parts);
+}
+
 /** A cell of any size, straight from the server and not kept on the device. */
 export async function fetchPackedCell(cell) {
-  const places = unpackPlaces((await api.get(cellUrl(cell))).data);
+  const places = await unpackWithPauses((await api.get(cellUrl(cell))).data);
   noticeChanges(places);
   return places;
 }
