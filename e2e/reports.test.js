@@ -182,4 +182,34 @@ describe('reports in the app', { skip: needsBrowser }, () => {
     assert.equal(report.place_id, null);
     assert.ok(report.proposed_lat > shop.lat && report.proposed_lon < shop.lon);
   });
+
+  it('takes that pin from the keyboard, by an address and arrows', async t => {
+    const { server, shop, page } = await setUp(t);
+    const [neighbour] = await seedPlaces(server.db, [
+      { ...shopFacts(1), lat: shop.lat + 0.01, street: '12 Quince Street' },
+    ]);
+    await waitForPin(page, shop.name);
+    await page.getByRole('button', { name: /^Search/ }).press('Enter');
+    await page.getByRole('textbox').fill('Zyx Quilts');
+    await page.getByRole('button', { name: /missing place/ }).press('Enter');
+    await input(page, 'Or find its address').fill('12 quince st');
+    const address = page.getByRole('button', { name: /12 Quince Street/ });
+    await address.waitFor();
+    assert.ok(await button(page, 'Submit report').isDisabled());
+
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+    await page.getByText(/Pin placed at 12 Quince Street/).waitFor();
+    await button(page, 'Move the pin north').press('Enter');
+    await page.getByText('Pin moved north.').waitFor();
+    await expectAccessible(page);
+    await button(page, 'Submit report').press('Enter');
+    await button(page, 'Continue with Google').press('Enter');
+    await page.getByText(THANKS).waitFor();
+    const [report] = await storedReports(server);
+    // A degree of latitude is 364,800 ft.
+    const feetNorth = (report.proposed_lat - neighbour.lat) * 364_800;
+    assert.equal(Math.round(feetNorth), 50);
+    assert.equal(report.proposed_lon, neighbour.lon);
+  });
 });

@@ -1,1 +1,2 @@
+export { useAddresses } from './hooks/useAddresses';
 export { SearchScreen } from './screens/SearchScreen';

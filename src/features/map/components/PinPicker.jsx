@@ -8,7 +8,7 @@ import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
 
 /** A small map on which a tap places a pin. There is no pin until then. */
-export function PinPicker({ value, onChange }) {
+export function PinPicker({ value, destination, onChange }) {
   const theme = useTheme();
   const { centre, zoom } = useMapView();
   const [initialCamera] = useState({ ...(value ?? centre), zoom });
@@ -27,6 +27,7 @@ export function PinPicker({ value, onChange }) {
     >
       <MapCanvas
         initialCamera={initialCamera}
+        destination={destination}
         sources={{ pin }}
         layers={layers}
         onPress={({ point }) => onChange(point)}

@@ -1,29 +1,86 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { wrapLongitude } from '../../../../domain/cells';
+import { boxAround } from '../../../../domain/distance';
+import { IconButton, Text } from '../../../components';
 import { PinPicker } from '../../map';
+import { AddressFinder } from './AddressFinder';
 
+const ADDRESS_ZOOM = 17;
+const STEP_FEET = 50;
+const FEET_PER_MILE = 5280;
+const ARROWS = { west: 'left', north: 'up', south: 'down', east: 'right' };
+
+function stepFrom(pin, direction) {
+  const [west, south, east, north] = boxAround(pin, STEP_FEET / FEET_PER_MILE);
+  return {
+    lat: { north, south }[direction] ?? pin.lat,
+    lon: wrapLongitude({ west, east }[direction] ?? pin.lon),
+  };
+}
+
+/** The pin comes from a tap or an address, and never from the device. */
 export function PinField({ control }) {
   const { field: lat } = useController({ control, name: 'proposedLat' });
   const { field: lon } = useController({ control, name: 'proposedLon' });
   const pin = lat.value === null ? null : { lat: lat.value, lon: lon.value };
+  const [destination, setDestination] = useState(null);
+  const [news, setNews] = useState('Pin placed.');
+
+  function place(point, message) {
+    lon.onChange(point.lon);
+    lat.onChange(point.lat);
+    setNews(message);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  function placeAt(address) {
+    place(address, `Pin placed at ${address.label}.`);
+    setDestination({ ...address, zoom: ADDRESS_ZOOM });
+  }
+
+  function move(direction) {
+    const point = stepFrom(pin, direction);
+    place(point, `Pin moved ${direction}.`);
+    setDestination(point);
+  }
+
   return (
     <View style={styles.field}>
       <Text variant="strong">Where is it?</Text>
       <PinPicker
         value={pin}
-        onChange={point => {
-          lon.onChange(point.lon);
-          lat.onChange(point.lat);
-        }}
+        destination={destination}
+        onChange={point => place(point, 'Pin placed.')}
       />
       <Text role="status" variant="small" tone="secondaryText">
         {pin
-          ? 'Pin placed. Its position is sent with the report.'
+          ? `${news} Its position is sent with the report.`
           : 'Tap the map to place the pin.'}
       </Text>
+      {pin && (
+        <View style={styles.arrows}>
+          <Text variant="small" tone="secondaryText" style={styles.fill}>
+            Move it {STEP_FEET} ft
+          </Text>
+          {Object.entries(ARROWS).map(([direction, arrow]) => (
+            <IconButton
+              key={direction}
+              icon={`arrow-${arrow}`}
+              label={`Move the pin ${direction}`}
+              onPress={() => move(direction)}
+            />
+          ))}
+        </View>
+      )}
+      <AddressFinder onChoose={placeAt} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  arrows: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});
