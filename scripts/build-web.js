@@ -13,6 +13,7 @@ import {
 const SOURCES = [
   'App.jsx',
   'app.json',
+  'babel.config.cjs',
   'domain',
   'index.js',
   'metro.config.cjs',

@@ -27,7 +27,7 @@ export const stampMatches = (stampFile, expected) =>
   existsSync(stampFile) && readFileSync(stampFile, 'utf8') === expected;
 
 /** Runs a step in the project's root and exits with its code if it fails. */
-export function runStep(command, args, env = {}) {
+function runStep(command, args, env = {}) {
   const { status } = spawnSync(command, args, {
     cwd: ROOT,
     stdio: 'inherit',

@@ -12,7 +12,7 @@ const MARKS = [
   {
     pin: 'cafe-chain',
     title: 'Chain',
-    meaning: 'A grey ring. Part of a chain or a larger company.',
+    meaning: 'A gray ring. Part of a chain or a larger company.',
   },
   {
     pin: 'cafe-pe',
