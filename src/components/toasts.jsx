@@ -31,7 +31,10 @@ function ToastCard({ text1, text2, isVisible, props: { action } }) {
   return (
     <Card
       role="alert"
-      style={[styles.toast, { boxShadow: colors.raisedShadow }]}
+      style={[
+        styles.toast,
+        { borderColor: colors.outline, boxShadow: colors.raisedShadow },
+      ]}
     >
       <View style={styles.copy}>
         <Text variant="strong">{text1}</Text>

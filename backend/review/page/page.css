@@ -2,6 +2,7 @@
   color-scheme: light dark;
   --page: light-dark(#f1f5f9, #0f172a);
   --card: light-dark(#ffffff, #111827);
+  --well: light-dark(#f1f5f9, #1e293b);
   --text: light-dark(#0f172a, #f8fafc);
   --secondary-text: light-dark(#566478, #cbd5e1);
   --hairline: light-dark(#e5e7eb, #334155);
@@ -74,7 +75,7 @@ a {
 }
 dl {
   display: grid;
-  grid-template-columns: 7.5em 1fr;
+  grid-template-columns: 6.5em 1fr;
   gap: 4px 12px;
 }
 dt,
@@ -86,7 +87,7 @@ dt,
 blockquote {
   padding: 12px;
   border-radius: 12px;
-  background: var(--page);
+  background: var(--well);
   white-space: pre-wrap;
 }
 fieldset {
@@ -205,4 +206,13 @@ button[aria-pressed='true'] {
   border-color: var(--danger-tint);
   background: var(--danger-tint);
   color: var(--danger);
+}
+
+@media (width < 380px) {
+  .card {
+    padding: 12px;
+  }
+  nav button {
+    padding-inline: 12px;
+  }
 }

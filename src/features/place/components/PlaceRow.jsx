@@ -14,16 +14,23 @@ export function PlaceRow({ place, miles, note, onPress }) {
       <View style={styles.row}>
         <CategoryDisc categoryId={place.categoryId} />
         <View style={styles.copy}>
-          <Text variant="strong" numberOfLines={2}>
-            {place.name}
-          </Text>
-          <Text variant="small" tone="secondaryText" numberOfLines={1}>
-            {[category, place.street].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        <View style={styles.figures}>
-          {distance && <Text variant="strong">{distance}</Text>}
-          <StatusPill label={short} icon={icon} tone={tone} />
+          <View style={styles.line}>
+            <Text variant="strong" numberOfLines={2} style={styles.fill}>
+              {place.name}
+            </Text>
+            {distance && <Text variant="strong">{distance}</Text>}
+          </View>
+          <View style={styles.line}>
+            <Text
+              variant="small"
+              tone="secondaryText"
+              numberOfLines={2}
+              style={[styles.fill, styles.details]}
+            >
+              {[category, place.street].filter(Boolean).join(' · ')}
+            </Text>
+            <StatusPill label={short} icon={icon} tone={tone} />
+          </View>
         </View>
       </View>
       {Boolean(note) && <Text tone="secondaryText">{note}</Text>}
@@ -34,6 +41,8 @@ export function PlaceRow({ place, miles, note, onPress }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, paddingHorizontal: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  copy: { flex: 1, gap: 1 },
-  figures: { alignItems: 'flex-end', gap: 3 },
+  copy: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  fill: { flex: 1 },
+  details: { paddingTop: 2 },
 });

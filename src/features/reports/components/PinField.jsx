@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { wrapLongitude } from '../../../../domain/cells';
 import { boxAround } from '../../../../domain/distance';
-import { IconButton, Text } from '../../../components';
+import { Card, IconButton, Text } from '../../../components';
 import { PinPicker } from '../../map';
 import { AddressFinder } from './AddressFinder';
 
@@ -60,7 +60,7 @@ export function PinField({ control }) {
           : 'Tap the map to place the pin.'}
       </Text>
       {pin && (
-        <View style={styles.arrows}>
+        <Card style={styles.arrows}>
           <Text variant="small" tone="secondaryText" style={styles.fill}>
             Move it {STEP_FEET} ft
           </Text>
@@ -72,7 +72,7 @@ export function PinField({ control }) {
               onPress={() => move(direction)}
             />
           ))}
-        </View>
+        </Card>
       )}
       <AddressFinder onChoose={placeAt} />
     </View>
@@ -81,6 +81,12 @@ export function PinField({ control }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  arrows: { flexDirection: 'row', alignItems: 'center' },
+  arrows: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: 2,
+    paddingRight: 6,
+  },
   fill: { flex: 1 },
 });
