@@ -6,6 +6,9 @@ export const api = axios.create({ baseURL: API_URL, timeout: 15_000 });
 
 export const isUnreachable = error => error?.code === 'ERR_NETWORK';
 
+/** The server understood and said no, so the same request would fail again. */
+export const isRefusal = error => error?.response?.status < 500;
+
 export function errorMessage(error) {
   if (isUnreachable(error)) return 'You are offline. Check your connection.';
   if (error?.code === 'ECONNABORTED')

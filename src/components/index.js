@@ -9,6 +9,7 @@ export { Icon, IconDisc } from './Icon';
 export { MenuRow } from './MenuRow';
 export { FadeInSection, GestureRoot, Sheet } from './motion';
 export { Notice } from './Notice';
+export { OfflineNotice } from './OfflineNotice';
 export { Screen } from './Screen';
 export { SkeletonRows } from './SkeletonRows';
 export { StatusPill } from './StatusPill';

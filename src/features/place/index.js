@@ -1,4 +1,5 @@
-export { cachedPlaces, cellQuery, fetchPackedCell } from './api/cells';
+export { cachedPlaces } from './api/cachedPlaces';
+export { cellQuery, fetchPackedCell } from './api/cells';
 export { savedAnswerQuery } from './api/savedAnswerQuery';
 export { CategoryDisc } from './components/CategoryDisc';
 export { PlaceCard } from './components/PlaceCard';

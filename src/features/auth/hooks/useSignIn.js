@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../../api/client';
+import { api, isRefusal } from '../../../api/client';
 import { showFailure } from '../../../components';
 import { beginSession } from '../../session';
-
-const isRefusal = error => error.response?.status < 500;
 
 /** `signIn(route, body)` posts to `/auth/<route>` and leaves on success. */
 export function useSignIn() {
@@ -32,7 +30,7 @@ export function useSignIn() {
   return {
     signIn,
     pendingRoute: isPending ? variables.route : null,
-    refusal: error && isRefusal(error) ? error : null,
+    refusal: isRefusal(error) ? error : null,
     clearRefusal: reset,
   };
 }

@@ -4,6 +4,7 @@ import { errorMessage, isUnreachable } from '../../../api/client';
 import {
   EmptyState,
   Notice,
+  OfflineNotice,
   Screen,
   SkeletonRows,
   Text,
@@ -25,18 +26,16 @@ export function TopListScreen({ navigation, route }) {
     LIST_LENGTH,
   );
 
+  const retrying = { label: 'Retry', onPress: () => retry() };
   const header = (
     <>
       <LocationPrompt withoutLocation="Sorted by distance from the map center." />
-      {error && (
+      {isUnreachable(error) && <OfflineNotice action={retrying} />}
+      {error && !isUnreachable(error) && (
         <Notice
           icon="wifi"
-          message={
-            isUnreachable(error)
-              ? 'Offline — showing saved places'
-              : `${errorMessage(error)} Showing saved places.`
-          }
-          action={{ label: 'Retry', onPress: () => retry() }}
+          message={`${errorMessage(error)} Showing saved places.`}
+          action={retrying}
         />
       )}
       {fromDevice && rows?.length > 0 && (

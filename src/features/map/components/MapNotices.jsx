@@ -8,7 +8,7 @@ import { changeNews } from '../../../../domain/ownershipWording';
 import { api } from '../../../api/client';
 import { useOnline } from '../../../api/useOnline';
 import { useServerInfo } from '../../../api/useServerInfo';
-import { Notice, StatusPill } from '../../../components';
+import { Notice, OfflineNotice, StatusPill } from '../../../components';
 import { categoryFiltered } from '../../../store/slices/mapSlice';
 import { flaggedShown } from '../../../store/slices/preferencesSlice';
 import { newsRead } from '../../../store/slices/watchedSlice';
@@ -86,14 +86,7 @@ function AllFiltered({ style }) {
 
 function ViewNotice({ view, emptiness, style }) {
   const isOnline = useOnline();
-  if (!isOnline)
-    return (
-      <Notice
-        icon="wifi"
-        message="Offline — showing saved places"
-        style={style}
-      />
-    );
+  if (!isOnline) return <OfflineNotice style={style} />;
   if (!view) return null;
   if (!viewTouchesCoverage(view.box)) {
     return (

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { cellAt } from '../../../../domain/cells';
 import { rankByDistance } from '../../../../domain/distance';
 import { isFlagged } from '../../../../domain/statuses';
-import { cachedPlaces, nearestQuery } from '../api/cells';
+import { cachedPlaces } from '../api/cachedPlaces';
+import { nearestQuery } from '../api/cells';
 
 const EVERYWHERE = [-180, -90, 180, 90];
 

@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { REPORT_MESSAGES } from '../../../../domain/reportWording';
+import { isRefusal } from '../../../api/client';
 import { showFailure, showToast } from '../../../components';
 import { sendReport } from '../api/reports';
 
-const isRefusal = error =>
-  error?.response?.status < 500 && error.response.status !== 401;
+const needsSignIn = error => error.response?.status === 401;
 
 /**
  * Sends the form, by way of Sign-in when there is no session. The form stays
@@ -26,7 +26,7 @@ export function useSendReport(handleSubmit) {
     onError: failure => {
       isInFlight.current = false;
       // On a 401 the API client has already opened Sign-in.
-      if (failure.response?.status === 401) awaitsSignIn.current = true;
+      if (needsSignIn(failure)) awaitsSignIn.current = true;
       else if (!isRefusal(failure)) {
         showFailure('Could not send your report', failure, submit);
       }
@@ -60,6 +60,6 @@ export function useSendReport(handleSubmit) {
     submit,
     isSending: isPending,
     isSent: isSuccess,
-    refusal: isRefusal(error) ? error : null,
+    refusal: isRefusal(error) && !needsSignIn(error) ? error : null,
   };
 }

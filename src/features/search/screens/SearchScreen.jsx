@@ -3,7 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { parseQuery } from '../../../../domain/search';
 import { useOnline } from '../../../api/useOnline';
-import { EmptyState, Notice, Screen, SkeletonRows } from '../../../components';
+import {
+  EmptyState,
+  OfflineNotice,
+  Screen,
+  SkeletonRows,
+} from '../../../components';
 import { GUTTER } from '../../../theme';
 import { ResultList } from '../components/ResultList';
 import { SearchField } from '../components/SearchField';
@@ -58,13 +63,7 @@ export function SearchScreen({ navigation }) {
           onChange={setTyped}
           isBusy={hasQuery && isLoadingPlaces}
         />
-        {!isOnline && (
-          <Notice
-            icon="cloud"
-            tone="warning"
-            message="Offline — showing saved places"
-          />
-        )}
+        {!isOnline && <OfflineNotice />}
       </View>
       {items.length > 0 ? (
         <ResultList items={items} query={text} />
