@@ -23,7 +23,7 @@ export const PRIVACY_TOPICS = [
   {
     icon: 'search',
     title: 'What you search for is sent',
-    text: 'Shops are matched on this device, but the text you type also goes to our server, with a grid square, to look up addresses. We do not store it.',
+    text: 'Shops are matched on this device, but the text you type also goes to our server, with a grid square, to look up addresses. So does an address typed to place a pin. We store neither.',
   },
   {
     icon: 'user',
