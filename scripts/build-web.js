@@ -37,7 +37,7 @@ function precompress(file) {
   writeFileSync(
     `${file}.br`,
     brotliCompressSync(bytes, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
+      params: { [constants.BROTLI_PARAM_QUALITY]: 10 },
     }),
   );
 }
