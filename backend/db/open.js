@@ -32,7 +32,7 @@ async function migrate(db) {
 /** Connects with no migration. `isBulkOnly` is for a thread that only stages rows. */
 export async function connect({ databaseUrl, databaseFile, isBulkOnly }) {
   return databaseUrl
-    ? (await import('./postgres.js')).connectPostgres(databaseUrl)
+    ? (await import('./postgres.js')).connectPostgres(databaseUrl, isBulkOnly)
     : (await import('./sqlite.js')).connectSqlite(databaseFile, isBulkOnly);
 }
 

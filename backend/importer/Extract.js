@@ -62,6 +62,9 @@ export class Extract {
       Object.values(unlocated).forEach(spool => spool.close());
       closeSync(file.fd);
     }
+  }
+
+  mergeDuplicates() {
     this.leftOut.duplicates = mergeDuplicates(this.findings);
   }
 

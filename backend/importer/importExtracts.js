@@ -41,6 +41,9 @@ export async function importExtracts(
     return await revise(db, async revision => {
       const files = [];
       for (const extract of extracts) {
+        // The threads start up while this one merges.
+        revision.expectPlaces(extract.findings.countPlaces());
+        extract.mergeDuplicates();
         const { name, leftOut, isCitySized } = extract;
         files.push({
           name,

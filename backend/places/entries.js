@@ -2,7 +2,7 @@
 // rules it gives the public record, which is stored ready to send.
 import { fromMicro, toMicro, wrapLongitude } from '../../domain/cells.js';
 import { foldText } from '../../domain/text.js';
-import { insertRows, isOneOf, visibleAt } from '../db/index.js';
+import { engineOf, insertRows, isOneOf, visibleAt } from '../db/index.js';
 import { decideOwnership, ownDomain } from '../ownership/index.js';
 import { cellKey } from './keys.js';
 import { idOf } from './state.js';
@@ -118,6 +118,14 @@ export function insertPlaces(trx, generation, rows) {
   );
   return insertRows(trx, 'places', COLUMNS, values);
 }
+
+const DOCUMENT_COLUMNS = ['facts', 'links', 'record'];
+
+export const refreshPlaceStatistics = db =>
+  engineOf(db).refreshStatistics(db, 'places', [
+    ...COLUMNS.filter(name => !DOCUMENT_COLUMNS.includes(name)),
+    'died',
+  ]);
 
 export async function readReviews(db, serials) {
   const rows = await db

@@ -16,7 +16,7 @@ import {
   siblingBatches,
   sizesOf,
 } from './cells.js';
-import { readEntries } from './entries.js';
+import { readEntries, refreshPlaceStatistics } from './entries.js';
 import { createLookupIndexes } from './lookupIndexes.js';
 import { savePlaces, STAGING_STEPS } from './staging.js';
 import { readState, takeSerials, updateState } from './state.js';
@@ -128,7 +128,7 @@ class Revision {
   async #keepPlannerInformed() {
     if (this.#savedCount < this.#nextStatisticsAt) return;
     this.#nextStatisticsAt = 4 * this.#savedCount;
-    await engineOf(this.db).refreshStatistics(this.db, 'places');
+    await refreshPlaceStatistics(this.db);
   }
 
   /** Reviews made while staging went to the live rows, so the staged ones may lack them. */

@@ -97,7 +97,6 @@ export class ExtractMerge {
   async #storePlaces(progress) {
     const total = this.#extract.findings.countPlaces();
     const undecided = new Spool(BATCH_SIZE);
-    this.#revision.expectPlaces(total);
     try {
       await this.#revision.saveLists(
         this.#changedEntries(undecided, done =>
