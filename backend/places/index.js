@@ -8,4 +8,4 @@ export {
   selectPlaces,
 } from './queries.js';
 export { reviewPlace } from './review.js';
-export { revise } from './revision.js';
+export { revise } from './revise.js';

@@ -1,13 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   bulkTransaction,
-  deleteRetiredRows,
-  discardStagedRows,
   engineOf,
   isOneOf,
   writeTransaction,
 } from '../db/index.js';
-import { UserError } from '../errors.js';
 import { inBatches } from '../inBatches.js';
 import { overlap, workerCount, WorkerPool } from '../workers.js';
 import {
@@ -19,7 +16,7 @@ import {
 import { readEntries, refreshPlaceStatistics } from './entries.js';
 import { createLookupIndexes } from './lookupIndexes.js';
 import { savePlaces, STAGING_STEPS } from './staging.js';
-import { readState, takeSerials, updateState } from './state.js';
+import { takeSerials, updateState } from './state.js';
 
 const WORKER = new URL('./stagingWorker.js', import.meta.url);
 // With fewer, starting a thread takes longer than the work that it saves.
@@ -28,7 +25,8 @@ const PLACES_PER_WORKER = 10_000;
 const JOBS_PER_THREAD = 2;
 const BATCH_SIZE = 1000;
 
-class Revision {
+/** A bulk change under way, staged at the next generation. */
+export class Revision {
   #pool;
   #indexing;
   #changedCells = new Set();
@@ -164,45 +162,4 @@ class Revision {
   }
 
   close = () => this.#pool?.close();
-}
-
-async function abandonStaging(db) {
-  if (!(await readState(db)).staging) return;
-  await discardStagedRows(db);
-  await writeTransaction(db, async trx => {
-    await updateState(trx, { staging: 0 });
-    await trx.deleteFrom('reviews_to_replay').execute();
-  });
-}
-
-// Tidying that fails is no reason to report failure: the next revision repeats it.
-const ignore = () => {};
-
-/**
- * Makes a bulk change, all or nothing, while reads and reviews go on.
- * docs/storage.md describes the steps.
- */
-export async function revise(db, change) {
-  const lock = await engineOf(db).tryLongLock();
-  if (!lock) {
-    throw new UserError(
-      'Another import is running on this database. Try again when it ends.',
-    );
-  }
-  let revision;
-  try {
-    await abandonStaging(db);
-    await writeTransaction(db, trx => updateState(trx, { staging: 1 }));
-    revision = new Revision(db, await readState(db));
-    const result = await change(revision);
-    await revision.goLive(lock);
-    await deleteRetiredRows(db).catch(ignore);
-    return result;
-  } catch (error) {
-    await abandonStaging(db).catch(ignore);
-    throw error;
-  } finally {
-    await revision?.close();
-    await lock.release();
-  }
 }
