@@ -20,7 +20,7 @@ const shop = name => ({ shop: 'books', name });
 const node = (id, lon, lat, tags) => ({ type: 'node', id, lon, lat, tags });
 const way = (id, nodeIds, tags) => ({ type: 'way', id, nodeIds, tags });
 
-/** Reads a file to `{ bounds, dataTime, places }`, places being points by name. */
+/** Reads a file to `{ bounds, dataTime, geometry, places }`, places being points by name. */
 async function read(folder, bytes, workers = 0) {
   const path = join(folder, 'made-up.osm.pbf');
   writeFileSync(path, bytes);
@@ -39,7 +39,7 @@ async function read(folder, bytes, workers = 0) {
       item => (item.parts ? unlocated.push(item) : keep(item)),
       () => {},
     );
-    await locateParts(reader, unlocated, keep);
+    await locateParts(reader, unlocated, header.geometry, keep);
     return { ...header, places };
   } finally {
     await reader.close();
@@ -112,6 +112,15 @@ describe('reading PBF', () => {
       ),
       { seed: 7, numRuns: 60 },
     );
+  });
+
+  test('a sorted file is placed by its one scan', async t => {
+    const { geometry, places } = await read(
+      temporaryFolder(t),
+      pbfBytes(TOWN, { blockSize: 1 }),
+    );
+    assert.deepEqual([...geometry.nodeIds], [1, 2, 3]);
+    assert.deepEqual(places, TOWN_PLACES);
   });
 
   test('workers give what one thread gives, in the same order', async t => {

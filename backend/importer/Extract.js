@@ -50,11 +50,12 @@ export class Extract {
     try {
       reader = await openReader(file);
       this.isCitySized = reader.withBasemap &&= this.isCitySized;
-      await this.#scan(reader, unlocated, file.size, progress);
+      const geometry = await this.#scan(reader, unlocated, file.size, progress);
       const { sites, scenery } = unlocated;
       await this.#locate(
         reader,
         this.isCitySized ? [sites, scenery] : [sites],
+        geometry,
         progress,
       );
     } finally {
@@ -69,7 +70,7 @@ export class Extract {
   }
 
   async #scan(reader, unlocated, size, progress) {
-    const { dataTime, bounds } = await reader.scan(
+    const { dataTime, bounds, geometry } = await reader.scan(
       item => {
         const isScenery = item.kind === 'scenery';
         if (isScenery && ++this.#sceneryOffered > MAX_SCENERY)
@@ -83,9 +84,10 @@ export class Extract {
     const isPlausible = dataTime > OSM_FOUNDED && dataTime < Date.now() + DAY;
     this.dataTime = isPlausible ? new Date(dataTime).toISOString() : null;
     this.bounds = bounds ?? null;
+    return geometry;
   }
 
-  async #locate(reader, spools, progress) {
+  async #locate(reader, spools, geometry, progress) {
     const items = {
       *[Symbol.iterator]() {
         for (const spool of spools) yield* spool;
@@ -94,7 +96,7 @@ export class Extract {
     const total = spools.reduce((sum, spool) => sum + spool.length, 0);
     let located = 0;
     progress('Placing', located, total);
-    await locateParts(reader, items, item => {
+    await locateParts(reader, items, geometry, item => {
       this.#keep(item);
       if (++located % 5000 === 0) progress('Placing', located, total);
     });

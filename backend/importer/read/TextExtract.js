@@ -4,7 +4,7 @@ import { readBytes, Spool } from '../scratch.js';
 import { selectItems } from '../tidy/select.js';
 import { CUT_OFF, ExtractError } from './ExtractError.js';
 import {
-  includesId,
+  idFinder,
   isPosition,
   newPositions,
   positionRecorder,
@@ -95,8 +95,9 @@ export class TextExtract {
 
   async wayNodes(ids) {
     const ways = new Map();
+    const indexOf = idFinder(ids);
     for (const [id, nodeIds] of this.#ways) {
-      if (includesId(ids, id)) ways.set(id, nodeIds);
+      if (indexOf(id) >= 0) ways.set(id, nodeIds);
     }
     return ways;
   }

@@ -1,5 +1,5 @@
 // Every format is read through one interface:
-//   scan(onItem, onBytes) -> { dataTime, bounds }, passing on what selectItems keeps
+//   scan(onItem, onBytes) -> { dataTime, bounds, geometry? }, passing on what selectItems keeps
 //   wayNodes(sortedWayIds) -> Map from way id to node ids
 //   locate(sortedNodeIds) -> positions, as made by newPositions
 //   close()

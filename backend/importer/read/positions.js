@@ -21,7 +21,8 @@ export function sortedIds(lists) {
   );
   let length = 0;
   for (const list of lists) {
-    for (const id of list) ids[length++] = id;
+    ids.set(list, length);
+    length += list.length;
   }
   ids.sort();
   let distinct = 0;
@@ -43,22 +44,31 @@ export function lowerBound(ids, id) {
   return low;
 }
 
-export const includesId = (ids, id) => ids[lowerBound(ids, id)] === id;
+/** Returns `id =>`, which gives the index of an id among `ids`, or -1. */
+export function idFinder(ids) {
+  let next = 0;
+  let previousId = -Infinity;
+  return id => {
+    // Ids mostly rise, so the place in the list is seldom searched for.
+    if (next < ids.length && ids[next] < id) next++;
+    if (id < previousId || (next < ids.length && ids[next] < id))
+      next = lowerBound(ids, id);
+    previousId = id;
+    return next < ids.length && ids[next] === id ? next : -1;
+  };
+}
 
 export const newPositions = ids =>
   shared(Int32Array, ids.length * 2).fill(MISSING);
 
 /** Returns `(id, lon, lat) =>`, which records a node if it was asked for. */
 export function positionRecorder(ids, positions) {
-  let next = 0;
-  let previousId = -Infinity;
+  const indexOf = idFinder(ids);
   return (id, lon, lat) => {
-    // Ids mostly rise, so the place in the list is seldom searched for.
-    if (id < previousId || id > ids[next]) next = lowerBound(ids, id);
-    previousId = id;
-    if (ids[next] !== id || !isPosition(lon, lat)) return;
-    positions[next * 2] = Math.round(lon * UNITS_PER_DEGREE);
-    positions[next * 2 + 1] = Math.round(lat * UNITS_PER_DEGREE);
+    const index = indexOf(id);
+    if (index < 0 || !isPosition(lon, lat)) return;
+    positions[index * 2] = Math.round(lon * UNITS_PER_DEGREE);
+    positions[index * 2 + 1] = Math.round(lat * UNITS_PER_DEGREE);
   };
 }
 

@@ -1,15 +1,16 @@
 import { inBatches } from '../../../inBatches.js';
 import { overlap, workerCount, WorkerPool } from '../../../workers.js';
 import { ExtractError } from '../ExtractError.js';
+import { Needs } from '../Needs.js';
 import { lowerBound, newPositions } from '../positions.js';
 import { decoding, listBlobs, readBlob, readHeaderBlock } from './blobs.js';
-import { runTask } from './tasks.js';
+import { typesInBlob, visitBlobs } from './visit.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
 // Below this, starting a thread takes longer than reading the file.
 const BYTES_PER_WORKER = 4 * 2 ** 20;
 const BLOBS_PER_JOB = 4;
-const JOBS_PER_WORKER = 4;
+const JOBS_PER_WORKER = 8;
 
 // An error from another thread has lost its class.
 function rethrowAsOurs(error) {
@@ -18,11 +19,20 @@ function rethrowAsOurs(error) {
     : error;
 }
 
-/** Reads every block once, then only those that hold the ways and nodes it needs. */
+const holdsAny = type => blob =>
+  blob.idRanges[type][0] <= blob.idRanges[type][1];
+
+/**
+ * A sorted file has its nodes, then its ways, then its relations. Read in the
+ * opposite order, each section says what the next one has to find, so no block
+ * is unpacked twice. Any other file needs further passes.
+ */
 export class PbfExtract {
   #file;
   #pool;
   #blobs = [];
+  #onFirstVisit;
+  #needsEditTime = false;
 
   constructor(
     file,
@@ -34,26 +44,30 @@ export class PbfExtract {
     this.#pool = workers > 1 ? new WorkerPool(WORKER, workers) : null;
   }
 
-  /** Calls `onResult(result, blob)` in file order, with few results held at once. */
-  #forEachBlob(allBlobs, task, input, onResult) {
+  /** Handles the results in file order, with few of them held at once. */
+  #visit(allBlobs, wanted, onWays) {
     const pool = this.#pool;
+    const { fd } = this.#file;
+    const needsEditTime = this.#needsEditTime;
     return overlap(
       inBatches(allBlobs, BLOBS_PER_JOB),
       pool ? pool.size * JOBS_PER_WORKER : 1,
       async blobs => {
         // The base map can be given up part-way through a file.
         const { withBasemap } = this;
-        const { fd } = this.#file;
-        const job = { task, blobs, input: { fd, withBasemap, ...input } };
-        return pool ? pool.run(job).catch(rethrowAsOurs) : runTask(job);
+        const input = { fd, withBasemap, needsEditTime, ...wanted };
+        const job = { blobs, input };
+        return pool ? pool.run(job).catch(rethrowAsOurs) : visitBlobs(job);
       },
       (results, blobs) =>
-        results.forEach((result, i) => onResult?.(result, blobs[i])),
+        results.forEach((result, i) => {
+          onWays?.(result.ways);
+          if (!blobs[i].idRanges) this.#onFirstVisit(result, blobs[i]);
+        }),
     );
   }
 
-  async scan(onItem, onBytes) {
-    const blobs = listBlobs(this.#file);
+  #readHeader(blobs) {
     const headers = blobs
       .filter(blob => blob.type === 'OSMHeader')
       .map(blob =>
@@ -62,46 +76,81 @@ export class PbfExtract {
         ),
       );
     // Files joined end to end have a header each, and no one of them is true.
-    const header =
-      headers.length === 1 ? headers[0] : { bounds: null, dataTime: 0 };
+    return headers.length === 1 ? headers[0] : { bounds: null, dataTime: 0 };
+  }
 
+  /** Where the blobs that hold any of these types end, if the file is sorted. */
+  #endOf(types) {
+    let low = 0;
+    let high = this.#blobs.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      const found = typesInBlob(this.#file.fd, this.#blobs[middle]);
+      if (found.some(type => types.includes(type))) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** Visits every blob. Gives the geometry for `needs`, which grow meanwhile, or null. */
+  async #visitSections(needs) {
+    const nodesEnd = this.#endOf(['node']);
+    const waysEnd = Math.max(nodesEnd, this.#endOf(['node', 'way']));
+    const nodeBlobs = this.#blobs.slice(0, nodesEnd);
+    const wayBlobs = this.#blobs.slice(nodesEnd, waysEnd);
+
+    await this.#visit(this.#blobs.slice(waysEnd));
+    const ways = await this.wayNodes(needs.wayIds(), wayBlobs);
+    if (needs.isFull) return this.#visit(nodeBlobs).then(() => null);
+    const nodeIds = needs.takeNodeIds(ways);
+    const positions = await this.locate(nodeIds, nodeBlobs);
+    const wasSorted =
+      !nodeBlobs.some(holdsAny('way')) &&
+      !this.#blobs.slice(0, waysEnd).some(holdsAny('relation'));
+    return wasSorted ? { ways, nodeIds, positions } : null;
+  }
+
+  async scan(onItem, onBytes) {
+    const blobs = listBlobs(this.#file);
+    const header = this.#readHeader(blobs);
+    const needs = new Needs();
+    let bytes = 0;
     this.#blobs = blobs.filter(blob => blob.type === 'OSMData');
-    const input = { needsEditTime: !header.dataTime };
-    await this.#forEachBlob(this.#blobs, 'scan', input, (result, blob) => {
-      blob.idRanges = result.idRanges;
-      header.dataTime = Math.max(header.dataTime, result.newestEdit);
-      result.items.forEach(onItem);
-      onBytes(blob.offset + blob.length);
-    });
-    return header;
+    this.#needsEditTime = !header.dataTime;
+    this.#onFirstVisit = ({ items, idRanges, newestEdit }, blob) => {
+      blob.idRanges = idRanges;
+      header.dataTime = Math.max(header.dataTime, newestEdit);
+      for (const item of items) {
+        if (!needs.isFull) needs.add(item);
+        onItem(item);
+      }
+      onBytes((bytes += blob.length));
+    };
+    const geometry = await this.#visitSections(needs);
+    return { ...header, geometry };
   }
 
   #blobsHolding(type, ids) {
     return this.#blobs.filter(({ idRanges }) => {
+      if (!idRanges) return false;
       const [lowest, highest] = idRanges[type];
       return ids[lowerBound(ids, lowest)] <= highest;
     });
   }
 
-  async wayNodes(ids) {
+  async wayNodes(wayIds, unvisited = []) {
     const ways = new Map();
-    await this.#forEachBlob(
-      this.#blobsHolding('way', ids),
-      'wayNodes',
-      { ids },
-      found => {
-        for (const [id, nodeIds] of found) ways.set(id, nodeIds);
-      },
-    );
+    const blobs = [...unvisited, ...this.#blobsHolding('way', wayIds)];
+    await this.#visit(blobs, { wayIds }, found => {
+      for (const [id, nodeIds] of found) ways.set(id, nodeIds);
+    });
     return ways;
   }
 
-  async locate(ids) {
-    const positions = newPositions(ids);
-    await this.#forEachBlob(this.#blobsHolding('node', ids), 'locate', {
-      ids,
-      positions,
-    });
+  async locate(nodeIds, unvisited = []) {
+    const positions = newPositions(nodeIds);
+    const blobs = [...unvisited, ...this.#blobsHolding('node', nodeIds)];
+    await this.#visit(blobs, { nodeIds, positions });
     return positions;
   }
 

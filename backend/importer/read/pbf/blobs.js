@@ -5,6 +5,7 @@ import { PbfReader } from 'pbf';
 import { readBytes } from '../../scratch.js';
 import { boxOrNull } from '../elements.js';
 import { CUT_OFF, ExtractError } from '../ExtractError.js';
+import { fieldEnd } from './fields.js';
 
 const MAX_HEADER_BYTES = 64 * 2 ** 10;
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
@@ -32,13 +33,6 @@ export function decoding(offset, decode) {
       { cause: error },
     );
   }
-}
-
-/** Reads the length of an embedded field and returns where the field ends. */
-export function fieldEnd(pbf) {
-  const end = pbf.readVarint() + pbf.pos;
-  if (!(end <= pbf.length)) throw new RangeError('A field runs past its block');
-  return end;
 }
 
 function readExactly(fd, position, length) {

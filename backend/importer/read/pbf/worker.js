@@ -1,4 +1,4 @@
 import { answerJobs } from '../../../workers.js';
-import { runTask } from './tasks.js';
+import { visitBlobs } from './visit.js';
 
-answerJobs(runTask);
+answerJobs(visitBlobs);
