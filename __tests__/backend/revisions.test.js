@@ -15,6 +15,9 @@ const withFacts = facts => entry => ({
   facts: { ...entry.facts, ...facts },
 });
 
+const storedFacts = async db =>
+  (await revise(db, revision => revision.entries())).map(entry => entry.facts);
+
 eachDatabase('revisions', ({ startTestServer }) => {
   test('nothing shows until the end, and then all of it', async t => {
     const server = await startTestServer(t);
@@ -133,6 +136,35 @@ eachDatabase('revisions', ({ startTestServer }) => {
     await editPlace(db, id, { closed: true });
     await setRemoved(false);
     assert.equal(await findPlace(db, id), null, 'a reviewer outranks imports');
+  });
+
+  test('an entry keeps the facts that a review hides', async t => {
+    const { db } = await startTestServer(t);
+    const facts = makeFacts({
+      phone: '+14065550101',
+      otherPhones: ['+14065550102'],
+      tags: { brand: 'Fern' },
+    });
+    const [{ id }] = await seedPlaces(db, [facts]);
+    await editPlace(db, id, {
+      fields: {
+        name: 'Renamed',
+        street: '1 Oak Street',
+        phone: '+14065550102',
+      },
+    });
+    assert.deepEqual(await storedFacts(db), [facts]);
+  });
+
+  test('a row as 1.0.0 wrote it, with every fact spelled out, reads the same', async t => {
+    const { db } = await startTestServer(t);
+    const facts = makeFacts({ street: '1 Oak Street', keywords: ['tea'] });
+    await seedPlaces(db, [facts]);
+    await db
+      .updateTable('places')
+      .set({ facts: JSON.stringify(facts) })
+      .execute();
+    assert.deepEqual(await storedFacts(db), [facts]);
   });
 
   test('only one runs at a time', async t => {

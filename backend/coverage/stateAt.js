@@ -32,7 +32,8 @@ const square = (lon, lat, reach) => [
   lat + reach,
 ];
 
-function isAllUs(lon, lat, reach) {
+function isAllHome(lon, lat, reach) {
+  if (isFarFromAbroad(lon, lat)) return true;
   const steps = [-reach, 0, reach];
   return steps.every(dx =>
     steps.every(dy => outlines.countryAt(lon + dx, lat + dy) === 'US'),
@@ -69,9 +70,7 @@ function stateOfTile(lon, lat) {
     const reach = 0.5 / TILES_PER_DEGREE + BORDER_MARGIN;
     const touched = outlines.states.bbox(square(...middle, reach));
     const codes = new Set(touched.map(state => state.code));
-    const isSettled =
-      codes.size === 1 &&
-      (isFarFromAbroad(lon, lat) || isAllUs(...middle, reach));
+    const isSettled = codes.size === 1 && isAllHome(...middle, reach);
     tileStates.set(key, isSettled ? touched[0].code : null);
   }
   return tileStates.get(key);
@@ -93,6 +92,6 @@ export function stateAt({ lat, lon }, claimedState = null) {
   if (!inside && !isUs) return null;
   if (inside && isUs) return inside;
   const state = inside ?? nearestState(lon, lat);
-  const isOffshore = isUs && isAllUs(lon, lat, BORDER_MARGIN);
+  const isOffshore = isUs && isAllHome(lon, lat, BORDER_MARGIN);
   return isOffshore || state === claimedState ? state : null;
 }

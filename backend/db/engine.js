@@ -14,13 +14,15 @@ export async function insertRows(trx, table, columns, rows) {
   if (rows.length) await engineOf(trx).insertRows(trx, table, columns, rows);
 }
 
+const transaction = (db, lock, work) =>
+  db.transaction().execute(async trx => {
+    await lock(trx);
+    return work(trx);
+  });
+
 function queueTransaction(db, lock, work) {
   const engine = engineOf(db);
-  const run = () =>
-    db.transaction().execute(async trx => {
-      await lock(trx);
-      return work(trx);
-    });
+  const run = () => transaction(db, lock, work);
   // Queueing here keeps waiting writers from using up the readers' connections.
   const result = (writeQueues.get(engine) ?? Promise.resolve()).then(run, run);
   writeQueues.set(engine, result);
@@ -37,7 +39,8 @@ export const writeTransaction = (db, work) =>
  */
 export async function bulkTransaction(db, work) {
   const engine = engineOf(db);
-  const result = await queueTransaction(db, engine.lockForBulk, work);
+  const run = engine.bulkWriters > 1 ? transaction : queueTransaction;
+  const result = await run(db, engine.lockForBulk, work);
   await engine.restAfterBulk(db);
   return result;
 }

@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { CopyingClient, CopyRows } from './postgresCopy.js';
 
 const WRITE_LOCK = 7_150_001;
 const LONG_LOCK = 7_150_002;
+const LOCK_NOT_AVAILABLE = '55P03';
 
 // Counts, sums and OSM ids all fit a double, and SQLite gives them as numbers.
 const { INT8, NUMERIC } = pg.types.builtins;
@@ -27,6 +29,7 @@ const engineFor = connection => ({
   address: { databaseUrl: connection.connectionString },
   bytesType: 'bytea',
   rowAddress: 'ctid',
+  bulkWriters: 3,
 
   async lockForWriting(trx) {
     await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(trx);
@@ -63,9 +66,30 @@ const engineFor = connection => ({
 
   isOneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
 
+  // Most collations allow no upper bound.
+  startsWith: (column, prefix) =>
+    sql`(${sql.ref(column)} >= ${prefix} and starts_with(${sql.ref(column)}, ${prefix}))`,
+
   async insertRows(trx, table, columns, rows) {
     const text = `copy "${table}" ("${columns.join('","')}") from stdin`;
     await trx.executeQuery(CompiledQuery.raw(text, [new CopyRows(rows)]));
+  },
+
+  // While this waits for a long reader, such as a backup, others wait behind it.
+  async dropIndex(db, name) {
+    const drop = () =>
+      db.transaction().execute(async trx => {
+        await sql`set local lock_timeout = '100ms'`.execute(trx);
+        await trx.schema.dropIndex(name).ifExists().execute();
+      });
+    for (;;) {
+      try {
+        return await drop();
+      } catch (error) {
+        if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+        await sleep(1000);
+      }
+    }
   },
 
   async refreshStatistics(db, table, columns) {

@@ -16,7 +16,9 @@ function fieldText(value) {
 /** As the only parameter of `copy … from stdin`: rows of text, numbers, Buffers and nulls. */
 export class CopyRows {
   constructor(rows) {
-    this.text = rows.map(row => `${row.map(fieldText).join('\t')}\n`).join('');
+    this.bytes = Buffer.concat(
+      rows.map(row => Buffer.from(`${row.map(fieldText).join('\t')}\n`)),
+    );
   }
 }
 
@@ -24,7 +26,7 @@ export class CopyingClient extends pg.Client {
   query(text, parameters, ...rest) {
     if (!(parameters?.[0] instanceof CopyRows))
       return super.query(text, parameters, ...rest);
-    return pipeline([parameters[0].text], super.query(copyFrom(text))).then(
+    return pipeline([parameters[0].bytes], super.query(copyFrom(text))).then(
       () => ({ command: 'COPY', rows: [] }),
     );
   }

@@ -1,5 +1,4 @@
-import { mkdirSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import {
@@ -10,126 +9,10 @@ import {
   SqliteQueryCompiler,
   sql,
 } from 'kysely';
+import { isBusy, ManyRows, WalDriver } from './sqliteDriver.js';
 
-const BUSY_PATIENCE_MS = 30_000;
 const MAX_LOG_BYTES = 256 * 2 ** 20;
 const LOG_PATIENCE_MS = 500;
-const MAX_CACHED_STATEMENTS = 300;
-
-const isBusy = error => String(error.code).startsWith('SQLITE_BUSY');
-
-// SQLite's own busy handler sleeps on the thread, which would stall every read.
-async function whenFree(attempt) {
-  const deadline = Date.now() + BUSY_PATIENCE_MS;
-  for (;;) {
-    try {
-      return attempt();
-    } catch (error) {
-      if (!isBusy(error) || Date.now() > deadline) throw error;
-      await sleep(1);
-    }
-  }
-}
-
-class Handle {
-  #statements = new Map();
-
-  static async open({ file, isBulkOnly }) {
-    const handle = new Handle();
-    handle.database = new Database(file, { timeout: 0 });
-    await whenFree(() =>
-      handle.database.exec(`
-        pragma page_size = 16384;
-        pragma journal_mode = wal;
-        pragma synchronous = ${isBulkOnly ? 'normal' : 'full'};
-        pragma foreign_keys = on;
-        pragma cache_size = ${isBulkOnly ? -8192 : -65536};
-        pragma journal_size_limit = 67108864;
-      `),
-    );
-    return handle;
-  }
-
-  prepare(text) {
-    if (!this.#statements.has(text)) {
-      if (this.#statements.size >= MAX_CACHED_STATEMENTS) {
-        this.#statements.clear();
-      }
-      this.#statements.set(text, this.database.prepare(text));
-    }
-    return this.#statements.get(text);
-  }
-
-  run({ sql: text, parameters }) {
-    const statement = this.prepare(text);
-    if (parameters[0] instanceof ManyRows) {
-      for (const row of parameters[0].rows) statement.run(...row);
-      return { rows: [] };
-    }
-    if (statement.reader) return { rows: statement.all(parameters) };
-    const { changes, lastInsertRowid } = statement.run(parameters);
-    return {
-      rows: [],
-      numAffectedRows: BigInt(changes),
-      insertId: BigInt(lastInsertRowid),
-    };
-  }
-}
-
-/** As a query's only parameter: run the statement once for each row. */
-class ManyRows {
-  constructor(rows) {
-    this.rows = rows;
-  }
-}
-
-// Kysely's stock driver has one connection, so reads would queue behind any
-// open transaction. Here each transaction borrows a handle of its own.
-class WalDriver {
-  #options;
-  #shared;
-  #idle = [];
-
-  constructor(options) {
-    this.#options = options;
-  }
-
-  async init() {
-    mkdirSync(path.dirname(this.#options.file), { recursive: true });
-    this.#shared = await Handle.open(this.#options);
-  }
-
-  async acquireConnection() {
-    return {
-      handle: this.#shared,
-      executeQuery(query) {
-        return whenFree(() => this.handle.run(query));
-      },
-    };
-  }
-
-  async beginTransaction(connection) {
-    connection.handle = this.#idle.pop() ?? (await Handle.open(this.#options));
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-
-  async commitTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('commit'));
-  }
-
-  async rollbackTransaction({ handle }) {
-    // A full disk ends the transaction by itself.
-    if (handle.database.inTransaction) handle.database.exec('rollback');
-  }
-
-  async releaseConnection({ handle }) {
-    if (handle !== this.#shared) this.#idle.push(handle);
-  }
-
-  async destroy() {
-    for (const handle of [...this.#idle, this.#shared]) handle.database.close();
-  }
-}
 
 class TransactionalAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -154,6 +37,7 @@ const engineFor = file => ({
   address: { databaseFile: file },
   bytesType: 'blob',
   rowAddress: 'rowid',
+  bulkWriters: 1,
 
   // "begin immediate" has already taken the only write lock.
   async lockForWriting() {},
@@ -181,10 +65,15 @@ const engineFor = file => ({
   isOneOf: (column, values) =>
     sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
 
+  startsWith: (column, prefix) =>
+    sql`${sql.ref(column)} between ${prefix} and ${`${prefix}\u{10FFFF}`}`,
+
   async insertRows(trx, table, columns, rows) {
     const text = `insert into "${table}" ("${columns.join('","')}") values (${columns.map(() => '?')})`;
     await trx.executeQuery(CompiledQuery.raw(text, [new ManyRows(rows)]));
   },
+
+  dropIndex: (db, name) => db.schema.dropIndex(name).ifExists().execute(),
 
   // Without statistics SQLite already picks the right index for our queries.
   async refreshStatistics() {},

@@ -2,6 +2,7 @@ import { closeSync } from 'node:fs';
 import { boxCentre } from '../../domain/cells.js';
 import { stateAt } from '../coverage/index.js';
 import { Findings } from './Findings.js';
+import { Reach } from './Reach.js';
 import { openReader } from './read/index.js';
 import { locateParts } from './read/locateParts.js';
 import { openSource, sourceName } from './read/source.js';
@@ -18,6 +19,7 @@ const DAY = 86_400_000;
 /** One file, read and tidied onto scratch disk. It has not touched the database. */
 export class Extract {
   findings = new Findings();
+  reach = new Reach();
   leftOut = {
     closed: 0,
     unnamed: 0,
@@ -129,8 +131,9 @@ export class Extract {
     const middle = box && boxCentre(box);
     const state = middle && stateAt(middle, item.claimedState);
     if (state) this.findings.addSite(item, middle, box, state);
-    else if (item.kind === 'place')
-      this.leftOut[box ? 'outsideUs' : 'noPosition']++;
+    if (item.kind !== 'place') return;
+    if (state) this.reach.add(middle, item.categoryId);
+    else this.leftOut[box ? 'outsideUs' : 'noPosition']++;
   }
 
   /** GeoJSON features for the base map. */

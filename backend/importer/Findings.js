@@ -1,24 +1,22 @@
 import Database from 'better-sqlite3';
 import { fromMicro, toMicro } from '../../domain/cells.js';
 import { cellKey } from '../places/index.js';
+import { NamesakeGrid } from './tidy/NamesakeGrid.js';
 
 const SCHEMA = `
   PRAGMA journal_mode = OFF;
   PRAGMA page_size = 16384;
-  PRAGMA cache_size = -65536;
+  PRAGMA cache_size = -16384;
+  PRAGMA threads = 3;
   CREATE TABLE sites (
-    key INTEGER PRIMARY KEY, isPlace INTEGER, nameKey TEXT, cell INTEGER,
-    lat INTEGER, lon INTEGER, latReach INTEGER, lonReach INTEGER, state TEXT, json TEXT
+    key INTEGER PRIMARY KEY, isPlace INTEGER, slot INTEGER, nameKey TEXT, cell INTEGER,
+    lat INTEGER, lon INTEGER, latReach INTEGER, lonReach INTEGER, json TEXT
   );
   CREATE TABLE closed (key INTEGER PRIMARY KEY);
   BEGIN;`;
 
-const toFacts = ([lat, lon, state, json]) =>
-  Object.assign(JSON.parse(json), {
-    lat: fromMicro(lat),
-    lon: fromMicro(lon),
-    state,
-  });
+/** The JSON text of an object, with further members given as text. */
+const withMembers = (json, members) => `{${members},${json.slice(1)}`;
 
 /**
  * The places found in one extract, in a scratch database that SQLite sorts on
@@ -26,15 +24,14 @@ const toFacts = ([lat, lon, state, json]) =>
  */
 export class Findings {
   #db = new Database('').exec(SCHEMA);
+  #namesakes = new NamesakeGrid();
   #insert = this.#db.prepare(
     'INSERT OR REPLACE INTO sites VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
   );
   #insertClosed = this.#db.prepare('INSERT OR IGNORE INTO closed VALUES (?)');
   #select = this.#db
-    .prepare(
-      'SELECT lat, lon, state, json FROM sites WHERE key = ? AND isPlace >= ?',
-    )
-    .raw();
+    .prepare('SELECT json FROM sites WHERE key = ? AND isPlace >= ?')
+    .pluck();
   #update = this.#db.prepare('UPDATE sites SET json = ? WHERE key = ?');
   #delete = this.#db.prepare('DELETE FROM sites WHERE key = ?');
 
@@ -45,20 +42,25 @@ export class Findings {
     [west, south, east, north],
     state,
   ) {
-    const lat = toMicro(point.lat);
-    const lon = toMicro(point.lon);
-    const reaches = [toMicro((north - south) / 2), toMicro((east - west) / 2)];
-    const cell = cellKey({ lat: fromMicro(lat), lon: fromMicro(lon) });
+    const site = {
+      nameKey,
+      lat: toMicro(point.lat),
+      lon: toMicro(point.lon),
+      latReach: toMicro((north - south) / 2),
+      lonReach: toMicro((east - west) / 2),
+    };
+    const [lat, lon] = [fromMicro(site.lat), fromMicro(site.lon)];
     this.#insert.run(
       key,
       Number(kind === 'place'),
+      this.#namesakes.add(site),
       nameKey,
-      cell,
-      lat,
-      lon,
-      ...reaches,
-      state,
-      json,
+      cellKey({ lat, lon }),
+      site.lat,
+      site.lon,
+      site.latReach,
+      site.lonReach,
+      withMembers(json, `"lat":${lat},"lon":${lon},"state":"${state}"`),
     );
   }
 
@@ -72,23 +74,25 @@ export class Findings {
 
   /** The facts of a place, or with `orBuilding` of any site; else undefined. */
   facts(key, { orBuilding = false } = {}) {
-    const row = this.#select.get(key, Number(!orBuilding));
-    return row && toFacts(row);
+    const json = this.#select.get(key, Number(!orBuilding));
+    return json && JSON.parse(json);
   }
 
-  replaceFacts(key, { lat, lon, state, ...rest }) {
-    this.#update.run(JSON.stringify(rest), key);
+  replaceFacts(key, facts) {
+    this.#update.run(JSON.stringify(facts), key);
   }
 
   remove(key) {
     this.#delete.run(key);
   }
 
-  /** Every site's outline, by name and then from south to north. */
-  *sitesByName() {
+  /** The outlines of sites that may have a namesake near, by name and then northward. */
+  *possibleDuplicates() {
     const rows = this.#db
+      .function('isShared', slot => Number(this.#namesakes.isShared(slot)))
       .prepare(
-        'SELECT key, isPlace, nameKey, lat, lon, latReach, lonReach FROM sites ORDER BY nameKey, lat',
+        `SELECT key, isPlace, nameKey, lat, lon, latReach, lonReach FROM sites
+        WHERE isShared(slot) ORDER BY nameKey, lat, key`,
       )
       .raw()
       .iterate();
@@ -97,15 +101,14 @@ export class Findings {
     }
   }
 
-  /** Facts in cell order, so that neighbours get neighbouring serials. */
-  *placesByCell() {
-    const rows = this.#db
-      .prepare(
-        'SELECT lat, lon, state, json FROM sites WHERE isPlace ORDER BY cell, lat, key',
-      )
-      .raw()
+  /** Facts as JSON text, in cell order, so that neighbours get neighbouring serials. */
+  *placesByCell(observedAt) {
+    const texts = this.#db
+      .prepare('SELECT json FROM sites WHERE isPlace ORDER BY cell, lat, key')
+      .pluck()
       .iterate();
-    for (const row of rows) yield toFacts(row);
+    for (const json of texts)
+      yield withMembers(json, `"observedAt":"${observedAt}"`);
   }
 
   countPlaces() {

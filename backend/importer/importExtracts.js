@@ -3,7 +3,7 @@ import { UserError } from '../errors.js';
 import { refreshOwnership } from '../ownership/index.js';
 import { revise } from '../places/index.js';
 import { Extract } from './Extract.js';
-import { ExtractMerge } from './merge/ExtractMerge.js';
+import { mergeExtract } from './merge/mergeExtract.js';
 import { ExtractError } from './read/ExtractError.js';
 
 async function read(extract, onProgress) {
@@ -49,7 +49,7 @@ export async function importExtracts(
           name,
           leftOut,
           isCitySized,
-          ...(await new ExtractMerge(revision, extract).run(onProgress)),
+          ...(await mergeExtract(revision, extract, onProgress)),
         });
       }
       onProgress('Finishing', 0, 1);

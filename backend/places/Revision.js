@@ -14,7 +14,7 @@ import {
   sizesOf,
 } from './cells.js';
 import { readEntries, refreshPlaceStatistics } from './entries.js';
-import { createLookupIndexes } from './lookupIndexes.js';
+import { sparingIndexes } from './lookupIndexes.js';
 import { savePlaces, STAGING_STEPS } from './staging.js';
 import { takeSerials, updateState } from './state.js';
 
@@ -28,7 +28,6 @@ const BATCH_SIZE = 1000;
 /** A bulk change under way, staged at the next generation. */
 export class Revision {
   #pool;
-  #indexing;
   #changedCells = new Set();
   #savedCount = 0;
   #nextStatisticsAt = 5000;
@@ -49,19 +48,14 @@ export class Revision {
   entries = (narrow = query => query) =>
     readEntries(this.db, this.generation, narrow);
 
-  /** Lists of the entries that have these serials. */
-  async *entriesOf(serials) {
-    const sorted = [...serials].sort((a, b) => a - b);
-    for (const batch of inBatches(sorted, BATCH_SIZE)) {
-      yield this.entries(query =>
-        query.where(isOneOf(this.db, 'serial', batch)),
-      );
-    }
-  }
+  entriesWith = (column, values) =>
+    this.entries(query => query.where(isOneOf(this.db, column, values)));
 
-  async ensureLookupIndexes() {
-    if (this.generation === 1)
-      await (this.#indexing ??= createLookupIndexes(this));
+  /** Lists of the entries that have these serials, or these values of another column. */
+  async *entriesOf(values, column = 'serial') {
+    const sorted = [...values].sort((a, b) => (a < b ? -1 : 1));
+    for (const batch of inBatches(sorted, BATCH_SIZE))
+      yield this.entriesWith(column, batch);
   }
 
   async *scan() {
@@ -102,11 +96,17 @@ export class Revision {
    * Saves lists of entries as they come. No serial may be in two, and reads
    * are sure to see them only once all are saved.
    */
-  async saveLists(lists) {
+  saveLists = lists => this.#stageLists('savePlaces', lists);
+
+  /** The same for about `count` entries with new serials, as JSON text that this thread need not parse. */
+  addLists = (lists, count) =>
+    sparingIndexes(this.db, count, () => this.#stageLists('addPlaces', lists));
+
+  async #stageLists(step, lists) {
     async function* batches() {
       for await (const entries of lists) yield* inBatches(entries, BATCH_SIZE);
     }
-    await this.#stage('savePlaces', batches(), (cells, batch) => {
+    await this.#stage(step, batches(), (cells, batch) => {
       for (const cell of cells) this.#changedCells.add(cell);
       this.#savedCount += batch.length;
     });
@@ -153,7 +153,6 @@ export class Revision {
     this.expectPlaces([...sizes.values()].reduce((sum, size) => sum + size, 0));
     await this.#stage('rebuildCells', siblingBatches(keys, sizes));
     await rebuildTalliesAbove(this, keys);
-    await this.ensureLookupIndexes();
     await writeTransaction(this.db, async trx => {
       await lock.assertHeld();
       await this.#replayReviews(trx);

@@ -77,6 +77,32 @@ function reviewedDetails(facts, review) {
   return details;
 }
 
+const factsIn = record => ({
+  osmId: record.osmId,
+  name: record.name,
+  categoryId: record.categoryId,
+  lat: record.lat,
+  lon: record.lon,
+  street: record.street,
+  city: record.city,
+  state: record.state,
+  zip: record.zip,
+  phone: record.phone,
+  otherPhones: record.otherPhones,
+  website: record.website,
+  openingHours: record.openingHours,
+  keywords: record.keywords,
+});
+
+/** Only these are stored beside the record, which has the rest. */
+function factsBeyond(record, facts) {
+  const beyond = {};
+  for (const field in facts) {
+    if (facts[field] !== record[field]) beyond[field] = facts[field];
+  }
+  return beyond;
+}
+
 /** An entry's public `record`, and its `row` of the places table. */
 export function composePlace(entry, review, { idPrefix, updatedAt }) {
   const { serial, facts, links = {} } = entry;
@@ -105,7 +131,7 @@ export function composePlace(entry, review, { idPrefix, updatedAt }) {
     // `dropped` is the imports' word alone; a reviewer's, if any, outranks it.
     removed: Number(review?.closed ?? Boolean(entry.removed)),
     dropped: Number(Boolean(entry.removed)),
-    facts: JSON.stringify(facts),
+    facts: JSON.stringify(factsBeyond(record, facts)),
     links: JSON.stringify(links),
     record: JSON.stringify(record),
   };
@@ -148,13 +174,16 @@ export async function readEntries(db, generation, narrow) {
     db,
     rows.map(row => row.serial),
   );
-  return rows.map(row => ({
-    serial: row.serial,
-    facts: JSON.parse(row.facts),
-    links: JSON.parse(row.links),
-    importId: row.import_id,
-    removed: Boolean(row.dropped),
-    record: JSON.parse(row.record),
-    review: reviews.get(row.serial) ?? null,
-  }));
+  return rows.map(row => {
+    const record = JSON.parse(row.record);
+    return {
+      serial: row.serial,
+      facts: Object.assign(factsIn(record), JSON.parse(row.facts)),
+      links: JSON.parse(row.links),
+      importId: row.import_id,
+      removed: Boolean(row.dropped),
+      record,
+      review: reviews.get(row.serial) ?? null,
+    };
+  });
 }

@@ -5,12 +5,19 @@ import {
   writeTransaction,
 } from '../db/index.js';
 import { UserError } from '../errors.js';
+import { ensureLookupIndexes, sparingIndexes } from './lookupIndexes.js';
 import { Revision } from './Revision.js';
 import { readState, updateState } from './state.js';
 
 async function abandonStaging(db) {
-  if (!(await readState(db)).staging) return;
-  await discardStagedRows(db);
+  const { staging, generation } = await readState(db);
+  if (!staging) return;
+  const { count } = await db
+    .selectFrom('places')
+    .select(eb => eb.fn.countAll().as('count'))
+    .where('born', '>', generation)
+    .executeTakeFirstOrThrow();
+  await sparingIndexes(db, count, () => discardStagedRows(db));
   await writeTransaction(db, async trx => {
     await updateState(trx, { staging: 0 });
     await trx.deleteFrom('reviews_to_replay').execute();
@@ -34,6 +41,7 @@ export async function revise(db, change) {
   let revision;
   try {
     await abandonStaging(db);
+    await ensureLookupIndexes(db);
     await writeTransaction(db, trx => updateState(trx, { staging: 1 }));
     revision = new Revision(db, await readState(db));
     const result = await change(revision);

@@ -3,6 +3,8 @@ import { isOneOf, retire, visibleAt } from '../db/index.js';
 import { rebuildCells } from './cells.js';
 import { composePlace, insertPlaces, readReviews } from './entries.js';
 
+const cellsOf = rows => [...new Set(rows.map(row => row.cell))];
+
 /** Supersedes places at the target's generation. Gives the cells they left and entered. */
 export async function savePlaces({ db, generation, stamp, write }, entries) {
   const serials = entries.map(entry => entry.serial);
@@ -21,7 +23,16 @@ export async function savePlaces({ db, generation, stamp, write }, entries) {
     if (earlier.length) await retire(trx, 'places', generation, isSaved);
     await insertPlaces(trx, generation, rows);
   });
-  return [...new Set([...earlier, ...rows].map(row => row.cell))];
+  return cellsOf([...earlier, ...rows]);
 }
 
-export const STAGING_STEPS = { savePlaces, rebuildCells };
+/** The same for entries with new serials, given as JSON text. */
+async function addPlaces({ generation, stamp, write }, texts) {
+  const rows = texts.map(
+    text => composePlace(JSON.parse(text), null, stamp).row,
+  );
+  await write(trx => insertPlaces(trx, generation, rows));
+  return cellsOf(rows);
+}
+
+export const STAGING_STEPS = { addPlaces, savePlaces, rebuildCells };

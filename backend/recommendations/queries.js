@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { engineOf } from '../db/index.js';
 import { isIndependent, selectPlaces } from '../places/index.js';
 
 const toPick = row => ({
@@ -72,14 +73,12 @@ export function setCategoryReady(trx, categoryId, isReady, now) {
   return query.execute();
 }
 
-/** `name` is the folded start of a name, so it holds no LIKE wildcards. */
+/** `name` is the folded start of a name. */
 export const independentPlaces = (db, { name = '', zip, categoryId, limit }) =>
   selectPlaces(db, query =>
     query
       .where(isIndependent)
-      // SQLite's LIKE cannot use the index; the lower bound can.
-      .where('name_key', '>=', name)
-      .where('name_key', 'like', `${name}%`)
+      .where(engineOf(db).startsWith('name_key', name))
       .$if(Boolean(zip), narrowed => narrowed.where('zip', '=', zip))
       .$if(Boolean(categoryId), narrowed =>
         narrowed.where('category_id', '=', categoryId),

@@ -5,6 +5,7 @@ import {
   METRES_PER_MILE,
 } from '../../../domain/distance.js';
 import { groupBy } from '../../groupBy.js';
+import { inBatches } from '../../inBatches.js';
 import { cellKey, keyOfCell } from '../../places/index.js';
 import { keyOfOsmId } from '../read/elements.js';
 import { isSameBusiness } from './sameBusiness.js';
@@ -38,20 +39,13 @@ export class Matcher {
     this.#findings = findings;
   }
 
-  /** Keeps a place that this extract has just added from matching another of its own. */
-  claim(serial) {
-    this.#claimed.add(serial);
-  }
-
   /**
    * For each of the facts, `{ facts, entry, replaced }`: the stored place that
    * it continues, if any, and the former tenants of its element.
    */
   async match(batch) {
     const osmIds = batch.map(facts => facts.osmId);
-    const stored = await this.#revision.entries(query =>
-      query.where('osm_id', 'in', osmIds),
-    );
+    const stored = await this.#revision.entriesWith('osm_id', osmIds);
     const byOsmId = groupBy(stored, entry => entry.facts.osmId);
     const matches = batch.map(facts =>
       this.#matchElement(facts, byOsmId.get(facts.osmId) ?? []),
@@ -67,7 +61,7 @@ export class Matcher {
     const entry = unclaimed
       .filter(candidate => continues(candidate, facts))
       .sort((a, b) => a.removed - b.removed || b.serial - a.serial)[0];
-    if (entry) this.claim(entry.serial);
+    if (entry) this.#claimed.add(entry.serial);
     const replaced = unclaimed.filter(
       other =>
         other !== entry &&
@@ -84,18 +78,10 @@ export class Matcher {
   }
 
   async #matchNearby(matches) {
-    const cells = [
-      ...new Set(matches.flatMap(({ facts }) => cellKeysNear(facts))),
-    ];
+    const cells = new Set(matches.flatMap(({ facts }) => cellKeysNear(facts)));
     const stored = [];
-    for (let start = 0; start < cells.length; start += CELLS_PER_QUERY) {
-      const some = cells.slice(start, start + CELLS_PER_QUERY);
-      const entries = await this.#revision.entries(query =>
-        query
-          .where('cell', 'in', some)
-          .where('born', '<=', this.#revision.generation),
-      );
-      for (const entry of entries) {
+    for (const some of inBatches(cells, CELLS_PER_QUERY)) {
+      for (const entry of await this.#revision.entriesWith('cell', some)) {
         if (!this.#claimed.has(entry.serial)) stored.push(entry);
       }
     }
@@ -132,7 +118,7 @@ export class Matcher {
     for (const { match, entry } of pairs) {
       if (match.entry || this.#claimed.has(entry.serial)) continue;
       match.entry = entry;
-      this.claim(entry.serial);
+      this.#claimed.add(entry.serial);
     }
   }
 }

@@ -1,7 +1,6 @@
 /** A set of place serials. Serials are dense, so it takes a byte each and stores as runs. */
 export class SerialSet {
   #members = new Uint8Array(0);
-  size = 0;
 
   has = serial => this.#members[serial] === 1;
 
@@ -11,8 +10,14 @@ export class SerialSet {
       larger.set(this.#members);
       this.#members = larger;
     }
-    if (!this.has(serial)) this.size++;
     this.#members[serial] = 1;
+  }
+
+  /** How many of these serials are in the set. */
+  countOf(serials) {
+    let count = 0;
+    for (const serial of serials) count += this.has(serial);
+    return count;
   }
 
   /** `[first, length, first, length...]` */

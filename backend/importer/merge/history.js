@@ -5,7 +5,7 @@
 //   dropped   removed by it, or by an import that it superseded
 // Its `closed` lists the elements that its file showed closed, stored or not.
 import { retire, visibleAt } from '../../db/index.js';
-import { serialsInRuns } from './SerialSet.js';
+import { SerialSet, serialsInRuns } from './SerialSet.js';
 
 export async function loadImports(revision) {
   const rows = await revision.db
@@ -38,6 +38,14 @@ export const isMostOf = (held, total) => held > 0 && held * 5 >= total * 4;
 
 export function* serialsOf(earlier, lists) {
   for (const list of lists) yield* serialsInRuns(earlier[list]);
+}
+
+export function serialSetOf(imports, lists) {
+  const set = new SerialSet();
+  for (const earlier of imports) {
+    for (const serial of serialsOf(earlier, lists)) set.add(serial);
+  }
+  return set;
 }
 
 export function recordImport(

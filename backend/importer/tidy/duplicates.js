@@ -6,8 +6,22 @@ import { metresBetween } from '../../../domain/distance.js';
 const MARGIN = 200;
 const MAX_REACH = 3000;
 const SAME_SPOT_METRES = 30;
+const MICRO_PER_METRE = 9.1;
 // Past this many namesakes in one band of latitude, the oldest are let go.
 const MAX_CANDIDATES = 200;
+
+const farthest = (reach, sameSpot) =>
+  Math.max(Math.min(reach, MAX_REACH) + MARGIN, sameSpot);
+
+/** How far from a site's middle a duplicate of it can be, at the most. */
+export function duplicateReach({ lat, latReach, lonReach }) {
+  const sameSpot = SAME_SPOT_METRES * MICRO_PER_METRE;
+  const narrowing = Math.cos((fromMicro(lat) * Math.PI) / 180);
+  return {
+    lat: farthest(latReach, sameSpot),
+    lon: farthest(lonReach, sameSpot / narrowing),
+  };
+}
 
 const isArea = site => site.latReach > 0;
 const toPoint = ({ lat, lon }) => ({
@@ -91,7 +105,7 @@ function mergeFacts(kept, extra) {
 /** Merges what is mapped twice, and returns how many places that saved. */
 export function mergeDuplicates(findings) {
   let merged = 0;
-  for (const pair of findPairs(findings.sitesByName())) {
+  for (const pair of findPairs(findings.possibleDuplicates())) {
     const kept = findings.facts(pair.kept);
     const extra = findings.facts(pair.extra, { orBuilding: true });
     if (!kept || !extra || !isSameBusiness(kept, extra, pair.overlaps))

@@ -68,6 +68,7 @@ function namedItem(element, name, business, details) {
   const item = {
     kind: business ? 'place' : 'building',
     key: elementKey(type, id),
+    categoryId: business?.categoryId,
     nameKey: foldText(name) || name,
     claimedState: tags['addr:state']?.toUpperCase(),
     json: JSON.stringify({

@@ -79,14 +79,14 @@ export class PbfExtract {
     return headers.length === 1 ? headers[0] : { bounds: null, dataTime: 0 };
   }
 
-  /** Where the blobs that hold any of these types end, if the file is sorted. */
+  /** Where the blobs that hold only these types end, if the file is sorted. */
   #endOf(types) {
     let low = 0;
     let high = this.#blobs.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
       const found = typesInBlob(this.#file.fd, this.#blobs[middle]);
-      if (found.some(type => types.includes(type))) low = middle + 1;
+      if (found.every(type => types.includes(type))) low = middle + 1;
       else high = middle;
     }
     return low;

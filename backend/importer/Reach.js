@@ -1,4 +1,4 @@
-import { boxContains } from '../../../domain/cells.js';
+import { boxContains } from '../../domain/cells.js';
 
 // A file with no bounds reaches a little past its outermost shops.
 const MARGIN_DEGREES = 0.02;
@@ -17,7 +17,7 @@ export class Reach {
   #hull = [180, 90, -180, -90];
   #categories = new Set();
 
-  add({ lat, lon, categoryId }) {
+  add({ lat, lon }, categoryId) {
     const [west, south, east, north] = this.#hull;
     this.#hull = [
       Math.min(west, lon),
