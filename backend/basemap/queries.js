@@ -1,8 +1,11 @@
 import { cellId } from '../../domain/cells.js';
-import { retire, visibleAt } from '../db/index.js';
+import { insertRows, retire, visibleAt } from '../db/index.js';
+import { inBatches } from '../inBatches.js';
 import { cutIntoTiles } from './tiles.js';
 
-const TILES_PER_WRITE = 16;
+const COLUMNS = ['source', 'cell', 'features', 'born'];
+// A cell gets a tile from each write that reaches it, so memory stays level.
+const FEATURES_PER_WRITE = 5000;
 
 export const removeBasemap = (revision, source) =>
   revision.write(trx =>
@@ -14,18 +17,15 @@ export const removeBasemap = (revision, source) =>
 /** Stores GeoJSON features in place of those saved under the same name. */
 export async function saveBasemap(revision, source, features) {
   await removeBasemap(revision, source);
-  const tiles = [...cutIntoTiles(features)];
-  for (let start = 0; start < tiles.length; start += TILES_PER_WRITE) {
-    const rows = tiles
-      .slice(start, start + TILES_PER_WRITE)
-      .map(([cell, parts]) => ({
-        source,
-        cell,
-        features: parts.join(','),
-        born: revision.generation,
-      }));
+  for (const batch of inBatches(features, FEATURES_PER_WRITE)) {
+    const rows = Array.from(cutIntoTiles(batch), ([cell, parts]) => [
+      source,
+      cell,
+      parts.join(','),
+      revision.generation,
+    ]);
     await revision.write(trx =>
-      trx.insertInto('basemap_tiles').values(rows).execute(),
+      insertRows(trx, 'basemap_tiles', COLUMNS, rows),
     );
   }
 }
