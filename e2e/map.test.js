@@ -201,7 +201,7 @@ describe('the map', { skip: needsBrowser }, () => {
     ]);
     const page = await openApp(t, server, { location: HERE });
     await waitForPin(page, 'Old Tenant');
-    await editPlace(server, places[0], { closed: true });
+    await editPlace(server.db, places[0].id, { closed: true });
     await seedPlaces(server.db, [makeFacts({ ...HERE, name: 'New Tenant' })]);
     await page.reload();
     await waitForPin(page, 'New Tenant');

@@ -101,7 +101,7 @@ describe('place cards', { skip: needsBrowser }, () => {
     const { server, places } = await serveShops(t, [
       { ...HERE, name: 'Elm Street Animal Hospital', categoryId: 'vet' },
     ]);
-    await editPlace(server, places[0], SOLD);
+    await editPlace(server.db, places[0].id, SOLD);
     const page = await openApp(t, server, {
       location: HERE,
       width: 320,
@@ -151,7 +151,7 @@ describe('place cards', { skip: needsBrowser }, () => {
     )
       .getByRole('button', { name: 'Save' })
       .click();
-    await editPlace(server, places[0], SOLD);
+    await editPlace(server.db, places[0].id, SOLD);
     await page
       .context()
       .setGeolocation({ latitude: 45.68, longitude: -111.04 });
@@ -170,7 +170,7 @@ describe('place cards', { skip: needsBrowser }, () => {
     await mapAtRest(page);
     assert.equal(await page.getByText('changed hands').count(), 0);
 
-    await editPlace(server, places[0], { closed: true });
+    await editPlace(server.db, places[0].id, { closed: true });
     await page.reload();
     await page.getByRole('tab', { name: 'More' }).click();
     await page.getByRole('button', { name: /Saved places/ }).click();

@@ -149,7 +149,7 @@ describe('search', { skip: needsBrowser }, () => {
     const { server, places } = await serveShops(t, SHOPS);
     const page = await openApp(t, server, { location: HOME });
     await waitForPin(page, 'Pearl House');
-    await editPlace(server, places[0], { closed: true });
+    await editPlace(server.db, places[0].id, { closed: true });
     await searchFor(page, 'boba');
     await row(page, 'Tapioca Moon').waitFor();
     assert.equal(await row(page, 'Pearl House').count(), 0);

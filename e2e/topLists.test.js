@@ -70,7 +70,7 @@ describe('top lists', { skip: needsBrowser }, () => {
       bookstore('Next Cell Books', 0.2),
       bookstore('Bought Books', 0),
     ]);
-    await editPlace(server, places[2], SOLD);
+    await editPlace(server.db, places[2].id, SOLD);
     const page = await openApp(t, server, { location: HERE });
     await mapAtRest(page);
     await openBookstores(page);

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { writeTransaction } from '../../backend/db/index.js';
-import { reviewPlace } from '../../backend/places/index.js';
+import { importPartnerList } from '../../backend/partners/index.js';
 import { cellAt, cellId } from '../../domain/cells.js';
 import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
+import { editPlace } from '../support/places.js';
 
 const SEATTLE = { lat: 47.67, lon: -122.31 };
 const AUSTIN = { lat: 30.27, lon: -97.74 };
@@ -115,12 +115,30 @@ eachDatabase('GET /geocode', ({ startTestServer }) => {
   test('follows a reviewer’s edit', async t => {
     const { server, places, labels } = await startGeocoder(t);
     const { id } = places.find(place => place.street === '3 Kent Street');
-    await writeTransaction(server.db, trx =>
-      reviewPlace(trx, id, { fields: { street: '3 Quince Lane' } }),
-    );
+    await editPlace(server.db, id, { fields: { street: '3 Quince Lane' } });
     assert.deepEqual(await labels('kent'), []);
     assert.deepEqual(await labels('quince'), ['Quince Lane, Austin, TX']);
     assert.deepEqual(await labels('k st'), ['K Street, Austin, TX']);
+  });
+
+  test('keeps a street through a sale, and follows closings and new places', async t => {
+    const { server, places, labels } = await startGeocoder(t);
+    const kent = places.find(place => place.street === '3 Kent Street');
+    const { matched } = await importPartnerList(server.db, {
+      text: `name,owner,status,osm\n${kent.name},Acme,chain,${kent.osmId}`,
+      source: 'Test list',
+    });
+    assert.equal(matched, 1);
+    await editPlace(server.db, kent.id, { fields: { name: 'Renamed' } });
+    assert.deepEqual(await labels('kent'), ['Kent Street, Austin, TX']);
+
+    await editPlace(server.db, kent.id, { closed: true });
+    assert.deepEqual(await labels('kent'), []);
+    const { name, categoryId, lat, lon, street, city, state } = kent;
+    await editPlace(server.db, null, {
+      fields: { name, categoryId, lat, lon, street, city, state },
+    });
+    assert.deepEqual(await labels('kent'), ['Kent Street, Austin, TX']);
   });
 
   test('answers any text, and refuses what is not a query', async t => {

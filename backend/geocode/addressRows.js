@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { splitHouseNumber } from '../../domain/search/streets.js';
 import { bandOf, keyWords, termOf } from './terms.js';
 import { groupBy } from '../groupBy.js';
@@ -6,6 +7,9 @@ function addressOf({ street: line, city, state, zip, lat, lon }) {
   const { house, street } = splitHouseNumber(line ?? '');
   return { house, street, city, state, zip: zip?.slice(0, 5), lat, lon };
 }
+
+export const hasSameAddress = (place, other) =>
+  isDeepStrictEqual(addressOf(place), addressOf(other));
 
 /** The city that most of the addresses name, by Boyer and Moore's vote. */
 function usualCityOf(addresses) {

@@ -1,2 +1,2 @@
-export { addressRows } from './addressRows.js';
+export { addressRows, hasSameAddress } from './addressRows.js';
 export { storeAddresses } from './queries.js';

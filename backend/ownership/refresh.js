@@ -59,7 +59,7 @@ export async function applyUpdatedFacts(db) {
   const applied = await appliedFingerprint(db);
   if (!applied || applied === factsFingerprint()) return;
   try {
-    await revise(db, refreshOwnership);
+    await revise(db, refreshOwnership, { keepsAddresses: true });
   } catch (error) {
     // Another process holds the lock, which is no reason not to serve.
     if (!(error instanceof UserError)) throw error;

@@ -11,6 +11,11 @@ import {
 } from './matching.js';
 import { lookUpPlaces } from './queries.js';
 
+// Counting signs, not values, keeps two large chains out of one look-up.
+const SIGNS_PER_LOOKUP = 200;
+// About how many places are read for a row, and rebuilt with its cell.
+const PLACES_PER_ROW = 10;
+
 function cellKeysAround(row) {
   if (row.lat === null) return [];
   return cellsCovering(boxAround(row, SAME_SPOT_METRES / METRES_PER_MILE)).map(
@@ -65,20 +70,43 @@ function signsByValue(rows, { valuesOf, sieve }) {
   return signs;
 }
 
+/** The serials that one look-up gives for a Map from values to signs. It runs on any thread. */
+export async function sift(revision, { column, signs }) {
+  const { sieve } = LOOKUPS.find(lookup => lookup.column === column);
+  const values = [...signs.keys()];
+  const found = await lookUpPlaces(revision, column, values, sieve?.column);
+  const passes = ({ value, detail }) =>
+    !sieve || sieve.ofStored(detail).some(sign => signs.get(value).has(sign));
+  return found.filter(passes).map(({ serial }) => serial);
+}
+
+function* lookupsFor(rows) {
+  for (const lookup of LOOKUPS) {
+    const { column } = lookup;
+    let signs = new Map();
+    let count = 0;
+    for (const [value, ofValue] of signsByValue(rows, lookup)) {
+      signs.set(value, ofValue);
+      count += ofValue.size || 1;
+      if (count < SIGNS_PER_LOOKUP) continue;
+      yield { column, signs };
+      signs = new Map();
+      count = 0;
+    }
+    if (count > 0) yield { column, signs };
+  }
+}
+
 async function candidateSerials(revision, rows) {
   const serials = new Set(
     rows.map(row => row.serial).filter(serial => serial !== null),
   );
-  for (const lookup of LOOKUPS) {
-    const { column, sieve } = lookup;
-    const signs = signsByValue(rows, lookup);
-    const passes = ({ value, detail }) =>
-      !sieve || sieve.ofStored(detail).some(sign => signs.get(value).has(sign));
-    const lists = lookUpPlaces(revision, column, signs.keys(), sieve?.column);
-    for await (const found of lists) {
-      for (const { serial } of found.filter(passes)) serials.add(serial);
-    }
-  }
+  revision.expectPlaces(rows.length * PLACES_PER_ROW);
+  await revision.share(
+    { module: import.meta.url, name: 'sift' },
+    lookupsFor(rows),
+    found => found.forEach(serial => serials.add(serial)),
+  );
   return serials;
 }
 

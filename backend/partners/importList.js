@@ -64,6 +64,45 @@ function summarise(matches) {
   };
 }
 
+async function replaceRows(revision, rows, { sourceKey, provenance, force }) {
+  const stored = await storedRows(revision);
+  const earlier = stored.filter(row => row.sourceKey === sourceKey);
+  if (rows.length + earlier.length === 0)
+    throw new UserError('The list has no rows below its header.');
+  const lost = countLost(earlier, rows);
+  if (lost > earlier.length * MOST_ROWS_LOST && !force) {
+    throw new UserError(
+      `This file lacks ${lost} of the ${earlier.length} rows that "${provenance.source}" has now. Add --force to replace them anyway.`,
+    );
+  }
+
+  const earlierSerials = new Map(
+    earlier.map(row => [locationKey(row), row.serial]),
+  );
+  const matches = await matchRows(
+    revision,
+    rows.map(row => ({
+      ...row,
+      sourceKey,
+      serial: earlierSerials.get(locationKey(row)) ?? null,
+      claim: { ...row.claim, ...provenance },
+    })),
+  );
+  const current = matches.map(({ row }) => row);
+  await retireRows(revision, earlier);
+  await storeRows(revision, current);
+  await applyClaims(
+    revision,
+    [...stored.filter(row => row.sourceKey !== sourceKey), ...current],
+    earlier,
+  );
+  return {
+    rows: rows.length,
+    replaced: earlier.length,
+    ...summarise(matches),
+  };
+}
+
 /**
  * Replaces one source's rows with those of a CSV, given as text or bytes.
  * Resolves to `{ rows, replaced, matched, unmatched, ambiguous, unreadable }`.
@@ -89,43 +128,10 @@ export async function importPartnerList(
     retrievedAt: now.toISOString().slice(0, 10),
   };
 
-  return revise(db, async revision => {
-    const stored = await storedRows(revision);
-    const earlier = stored.filter(row => row.sourceKey === sourceKey);
-    if (rows.length + earlier.length === 0)
-      throw new UserError('The list has no rows below its header.');
-    const lost = countLost(earlier, rows);
-    if (lost > earlier.length * MOST_ROWS_LOST && !force) {
-      throw new UserError(
-        `This file lacks ${lost} of the ${earlier.length} rows that "${provenance.source}" has now. Add --force to replace them anyway.`,
-      );
-    }
-
-    const earlierSerials = new Map(
-      earlier.map(row => [locationKey(row), row.serial]),
-    );
-    const matches = await matchRows(
-      revision,
-      rows.map(row => ({
-        ...row,
-        sourceKey,
-        serial: earlierSerials.get(locationKey(row)) ?? null,
-        claim: { ...row.claim, ...provenance },
-      })),
-    );
-    const current = matches.map(({ row }) => row);
-    await retireRows(revision, earlier);
-    await storeRows(revision, current);
-    await applyClaims(
-      revision,
-      [...stored.filter(row => row.sourceKey !== sourceKey), ...current],
-      earlier,
-    );
-    return {
-      rows: rows.length,
-      replaced: earlier.length,
-      ...summarise(matches),
-      unreadable,
-    };
-  });
+  const summary = await revise(
+    db,
+    revision => replaceRows(revision, rows, { sourceKey, provenance, force }),
+    { keepsAddresses: true },
+  );
+  return { ...summary, unreadable };
 }

@@ -4,7 +4,6 @@ import { inBatches } from '../inBatches.js';
 
 const COLUMNS = ['source_key', 'line', 'content', 'place_serial', 'born'];
 const BATCH_SIZE = 2000;
-const VALUES_PER_LOOKUP = 50;
 
 /** Every partner's rows, as `{ sourceKey, serial, ...row }`. */
 export async function storedRows({ db, generation }) {
@@ -53,20 +52,17 @@ export async function storeRows(revision, rows) {
   }
 }
 
-/** Lists of `{ serial, value, detail }` for live places whose indexed `column` has one of the values. */
-export async function* lookUpPlaces(
+/** `{ serial, value, detail }` for live places whose indexed `column` has one of the values. */
+export const lookUpPlaces = (
   { db, generation },
   column,
   values,
   detailColumn = 'serial',
-) {
-  for (const batch of inBatches(values, VALUES_PER_LOOKUP)) {
-    yield db
-      .selectFrom('places')
-      .select(['serial', `${column} as value`, `${detailColumn} as detail`])
-      .where(isOneOf(db, column, batch))
-      .where('removed', '=', 0)
-      .where(visibleAt(generation))
-      .execute();
-  }
-}
+) =>
+  db
+    .selectFrom('places')
+    .select(['serial', `${column} as value`, `${detailColumn} as detail`])
+    .where(isOneOf(db, column, values))
+    .where('removed', '=', 0)
+    .where(visibleAt(generation))
+    .execute();

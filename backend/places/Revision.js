@@ -15,10 +15,11 @@ import {
 } from './cells.js';
 import { readEntries, refreshPlaceStatistics } from './entries.js';
 import { sparingIndexes } from './lookupIndexes.js';
-import { savePlaces, STAGING_STEPS } from './staging.js';
+import { savePlaces } from './staging.js';
 import { takeSerials, updateState } from './state.js';
 
 const WORKER = new URL('./stagingWorker.js', import.meta.url);
+const STAGING = new URL('./staging.js', import.meta.url).href;
 // With fewer, starting a thread takes longer than the work that it saves.
 const PLACES_PER_WORKER = 10_000;
 // One is worked on while the other waits for the database.
@@ -32,8 +33,9 @@ export class Revision {
   #savedCount = 0;
   #nextStatisticsAt = 5000;
 
-  constructor(db, state) {
+  constructor(db, state, { keepsAddresses = false } = {}) {
     this.db = db;
+    this.keepsAddresses = keepsAddresses;
     this.generation = state.generation + 1;
     this.stamp = {
       idPrefix: state.id_prefix,
@@ -74,18 +76,27 @@ export class Revision {
   expectPlaces(count) {
     const size = workerCount(count / PLACES_PER_WORKER);
     if (size < 2) return;
-    const { generation, stamp } = this;
+    const { generation, stamp, keepsAddresses } = this;
     const { address } = engineOf(this.db);
-    this.#pool ??= new WorkerPool(WORKER, size, { address, generation, stamp });
+    this.#pool ??= new WorkerPool(WORKER, size, {
+      address,
+      generation,
+      stamp,
+      keepsAddresses,
+    });
   }
 
-  #stage(step, batches, onResult) {
+  /**
+   * Calls a module's export with `(revision, batch)` for each batch, on the
+   * threads if there are any. There, `revision` has no method but `write`.
+   */
+  async share({ module, name }, batches, onResult) {
     const pool = this.#pool;
+    const step = (await import(module))[name];
     return overlap(
       batches,
       (pool?.size ?? 1) * JOBS_PER_THREAD,
-      batch =>
-        pool ? pool.run({ step, batch }) : STAGING_STEPS[step](this, batch),
+      batch => (pool ? pool.run({ module, name, batch }) : step(this, batch)),
       onResult,
     );
   }
@@ -102,11 +113,11 @@ export class Revision {
   addLists = (lists, count) =>
     sparingIndexes(this.db, count, () => this.#stageLists('addPlaces', lists));
 
-  async #stageLists(step, lists) {
+  async #stageLists(name, lists) {
     async function* batches() {
       for await (const entries of lists) yield* inBatches(entries, BATCH_SIZE);
     }
-    await this.#stage(step, batches(), (cells, batch) => {
+    await this.share({ module: STAGING, name }, batches(), (cells, batch) => {
       for (const cell of cells) this.#changedCells.add(cell);
       this.#savedCount += batch.length;
     });
@@ -151,7 +162,10 @@ export class Revision {
     const keys = this.#changedCells;
     const sizes = await sizesOf(this.db, keys);
     this.expectPlaces([...sizes.values()].reduce((sum, size) => sum + size, 0));
-    await this.#stage('rebuildCells', siblingBatches(keys, sizes));
+    await this.share(
+      { module: STAGING, name: 'rebuildCells' },
+      siblingBatches(keys, sizes),
+    );
     await rebuildTalliesAbove(this, keys);
     await writeTransaction(this.db, async trx => {
       await lock.assertHeld();

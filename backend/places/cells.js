@@ -63,19 +63,20 @@ async function cellRow({ key, json, places }, generation) {
  * Brings one of the `siblingBatches` of changed cells up to date. `target` reads
  * from `db` at `generation`, and makes its changes through `write`.
  */
-export async function rebuildCells({ db, generation, write }, keys) {
+export async function rebuildCells(target, keys) {
+  const { db, generation, write, keepsAddresses } = target;
   const cells = await readCells(db, generation, keys);
   const filled = cells.filter(cell => cell.places.length);
   const [rows, tallies] = await Promise.all([
     Promise.all(filled.map(cell => cellRow(cell, generation))),
     tallyCells(db, generation, cells),
   ]);
-  const addresses = addressRows(cells, generation);
+  const addresses = !keepsAddresses && addressRows(cells, generation);
   await write(async trx => {
     await retire(trx, 'cells', generation, isOneOf(trx, 'key', keys));
     await insertRows(trx, 'cells', COLUMNS, rows);
     await storeTallies(trx, generation, TALLY_LEVELS[0], tallies);
-    await storeAddresses(trx, generation, keys, addresses);
+    if (addresses) await storeAddresses(trx, generation, keys, addresses);
   });
 }
 
@@ -123,8 +124,8 @@ export async function rebuildTalliesAbove({ db, generation, write }, keys) {
 }
 
 /** Both steps for a few cells, inside a transaction that is already open. */
-export async function rebuildCellsNow(trx, generation, keys) {
-  const target = { db: trx, generation, write: work => work(trx) };
+export async function rebuildCellsNow(trx, generation, keys, options) {
+  const target = { ...options, db: trx, generation, write: work => work(trx) };
   await rebuildCells(target, [...keys]);
   await rebuildTalliesAbove(target, keys);
 }

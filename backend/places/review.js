@@ -1,5 +1,6 @@
 import { visibleAt } from '../db/index.js';
 import { notFound } from '../errors.js';
+import { hasSameAddress } from '../geocode/index.js';
 import { rebuildCellsNow } from './cells.js';
 import { composePlace, insertPlaces, readEntries } from './entries.js';
 import { cellKey } from './keys.js';
@@ -79,12 +80,17 @@ export async function reviewPlace(trx, placeId, edit) {
   }
 
   const keys = new Set([row.cell, cellKey(entry.record ?? record)]);
-  await rebuildCellsNow(trx, generation, keys);
+  const wasRemoved = entry.review?.closed ?? entry.removed;
+  await rebuildCellsNow(trx, generation, keys, {
+    keepsAddresses:
+      Boolean(placeId) &&
+      wasRemoved === Boolean(row.removed) &&
+      hasSameAddress(entry.record, record),
+  });
   if (state.staging) {
     const lines = [...keys].map(cell => ({ serial, cell }));
     await trx.insertInto('reviews_to_replay').values(lines).execute();
   }
-  const wasRemoved = entry.review?.closed ?? entry.removed;
   return {
     before: placeId ? withRemovedFlag(entry.record, wasRemoved) : null,
     after: withRemovedFlag(record, row.removed),

@@ -29,9 +29,10 @@ const ignore = () => {};
 
 /**
  * Makes a bulk change, all or nothing, while reads and reviews go on.
- * docs/storage.md describes the steps.
+ * docs/storage.md describes the steps. A change to ownership alone passes
+ * `{ keepsAddresses: true }`, which spares rebuilding the address index.
  */
-export async function revise(db, change) {
+export async function revise(db, change, options) {
   const lock = await engineOf(db).tryLongLock();
   if (!lock) {
     throw new UserError(
@@ -43,7 +44,7 @@ export async function revise(db, change) {
     await abandonStaging(db);
     await ensureLookupIndexes(db);
     await writeTransaction(db, trx => updateState(trx, { staging: 1 }));
-    revision = new Revision(db, await readState(db));
+    revision = new Revision(db, await readState(db), options);
     const result = await change(revision);
     await revision.goLive(lock);
     await deleteRetiredRows(db).catch(ignore);

@@ -1,7 +1,8 @@
 // The heavy steps of a revision, which can run on any thread.
 import { isOneOf, retire, visibleAt } from '../db/index.js';
-import { rebuildCells } from './cells.js';
 import { composePlace, insertPlaces, readReviews } from './entries.js';
+
+export { rebuildCells } from './cells.js';
 
 const cellsOf = rows => [...new Set(rows.map(row => row.cell))];
 
@@ -27,12 +28,10 @@ export async function savePlaces({ db, generation, stamp, write }, entries) {
 }
 
 /** The same for entries with new serials, given as JSON text. */
-async function addPlaces({ generation, stamp, write }, texts) {
+export async function addPlaces({ generation, stamp, write }, texts) {
   const rows = texts.map(
     text => composePlace(JSON.parse(text), null, stamp).row,
   );
   await write(trx => insertPlaces(trx, generation, rows));
   return cellsOf(rows);
 }
-
-export const STAGING_STEPS = { addPlaces, savePlaces, rebuildCells };

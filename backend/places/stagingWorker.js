@@ -1,12 +1,13 @@
 import { workerData } from 'node:worker_threads';
 import { bulkTransaction, connect } from '../db/index.js';
 import { answerJobs } from '../workers.js';
-import { STAGING_STEPS } from './staging.js';
+// Loaded while the thread waits for its first job.
+import './staging.js';
 
-const { address, generation, stamp } = workerData;
+const { address, ...revision } = workerData;
 const db = await connect({ ...address, isBulkOnly: true });
-const write = work => bulkTransaction(db, work);
+const target = { ...revision, db, write: work => bulkTransaction(db, work) };
 
-answerJobs(({ step, batch }) =>
-  STAGING_STEPS[step]({ db, generation, stamp, write }, batch),
+answerJobs(async ({ module, name, batch }) =>
+  (await import(module))[name](target, batch),
 );

@@ -8,4 +8,5 @@ export {
   tapMapAt,
   waitForPin,
 } from './map.js';
-export { editPlace, isApiCall, recordInto, serveShops, SOLD } from './town.js';
+export { editPlace } from '../../__tests__/support/places.js';
+export { isApiCall, recordInto, serveShops, SOLD } from './town.js';

@@ -3,17 +3,12 @@ import {
   seedPlaces,
   startTestServer,
 } from '../../__tests__/support/index.js';
-import { writeTransaction } from '../../backend/db/index.js';
-import { reviewPlace } from '../../backend/places/index.js';
 
 /** A server that holds only these made-up shops. */
 export async function serveShops(t, shops) {
   const server = await startTestServer(t);
   return { server, places: await seedPlaces(server.db, shops.map(makeFacts)) };
 }
-
-export const editPlace = (server, place, review) =>
-  writeTransaction(server.db, trx => reviewPlace(trx, place.id, review));
 
 export const SOLD = {
   ownership: {
