@@ -3,6 +3,7 @@
 // Sums are done in whole microdegrees, so float error never moves an edge.
 
 export const MAX_CELL_LEVEL = 13;
+export const WORLD = [-180, -90, 180, 90];
 
 const MICRO = 1e6;
 const BASE_SIZE = 40_000;

@@ -1,7 +1,7 @@
 export const EARTH_RADIUS_MILES = 3958.8;
 export const METRES_PER_MILE = 1609.344;
-
-const RADIANS = Math.PI / 180;
+export const TOP_LIST_LENGTH = 50;
+export const RADIANS = Math.PI / 180;
 
 export function milesBetween(from, to) {
   const haversine =

@@ -56,6 +56,10 @@ const point = fc
     lon: wrapLongitude(lon + east * spread * stretch),
   }));
 
+const anywhere = fc
+  .tuple(offset, offset)
+  .map(([north, east]) => ({ lat: north * 29.9, lon: east * 59.9 }));
+
 const steps = fc.oneof(
   ...[8, 200, 20_000].map(max => fc.integer({ min: 1, max })),
 );
@@ -97,7 +101,7 @@ eachDatabase('exact answers', ({ startTestServer }) => {
       () =>
         fc.assert(
           fc.asyncProperty(
-            point,
+            fc.oneof(point, anywhere),
             fc.constantFrom(...CATEGORIES),
             async (origin, category) => {
               const cell = cellAt(origin);
@@ -122,7 +126,7 @@ eachDatabase('exact answers', ({ startTestServer }) => {
               }
             },
           ),
-          { seed: 3, numRuns: 80 },
+          { seed: 3, numRuns: 160 },
         ),
     );
 

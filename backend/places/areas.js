@@ -1,9 +1,13 @@
-import { boxCentre, cellBox, cellsCovering } from '../../domain/cells.js';
+import {
+  boxCentre,
+  cellBox,
+  cellsCovering,
+  WORLD,
+} from '../../domain/cells.js';
 import { boxAround, milesBetween } from '../../domain/distance.js';
 import { clustersInBox, sizeOfCluster } from './clusters.js';
 import { placesInBox } from './queries.js';
 
-const WORLD = [-180, -90, 180, 90];
 const LABEL_MILES = 0.5;
 
 // Each step looks at finer clusters around the last choice. At the end it takes

@@ -84,7 +84,11 @@ function addTally(clusters, row, { level, buckets }, clusterLevel, categoryId) {
 
     const id = ((column >> shift) << 15) + (line >> shift);
     let sums = clusters.get(id);
-    if (!sums) clusters.set(id, (sums = new Float64Array(LINE_LENGTH)));
+    if (!sums) {
+      clusters.set(id, (sums = new Float64Array(LINE_LENGTH)));
+      sums[COLUMN] = column >> shift;
+      sums[ROW] = line >> shift;
+    }
     const total = totalOf(lines, at);
     sums[INDEPENDENT] += lines[at + INDEPENDENT];
     sums[CHAIN] += lines[at + CHAIN];
@@ -100,7 +104,8 @@ const within = (degrees, min, max) =>
     Math.max(toMicro(min), Math.min(toMicro(max) - 1, toMicro(degrees))),
   );
 
-export async function clustersInBox(db, box, categoryId) {
+/** The tally `level` that suits a box, and the `sums` of each bucket there that has places. */
+async function sumsInBox(db, box, categoryId) {
   const rectangle = box.map(edge => Math.round(edge * 100));
   const level = levelFor(rectangle);
   const parts = partsOf(rectangle, level);
@@ -108,16 +113,29 @@ export async function clustersInBox(db, box, categoryId) {
   for (const row of await talliesOf(db, parts)) {
     addTally(clusters, row, parts[row.part], level, categoryId);
   }
+  const inOrder = [...clusters].sort(([a], [b]) => a - b);
+  return { level, sums: inOrder.map(([, sums]) => sums) };
+}
+
+export async function clustersInBox(db, box, categoryId) {
   const [west, south, east, north] = box;
-  return [...clusters]
-    .sort(([a], [b]) => a - b)
-    .map(([, sums]) => ({
-      lat: within(sums[LAT] / totalOf(sums, 0), south, north),
-      lon: within(sums[LON] / totalOf(sums, 0), west, east),
-      independent: sums[INDEPENDENT],
-      chain: sums[CHAIN],
-      privateEquity: sums[PRIVATE_EQUITY],
-    }));
+  return (await sumsInBox(db, box, categoryId)).sums.map(sums => ({
+    lat: within(sums[LAT] / totalOf(sums, 0), south, north),
+    lon: within(sums[LON] / totalOf(sums, 0), west, east),
+    independent: sums[INDEPENDENT],
+    chain: sums[CHAIN],
+    privateEquity: sums[PRIVATE_EQUITY],
+  }));
+}
+
+/** The same clusters as `{ cell, independent }`: where each lies, and its independents. */
+export async function bucketsInBox(db, box, categoryId) {
+  const { level, sums } = await sumsInBox(db, box, categoryId);
+  const bucketLevel = level - Math.log2(BUCKETS_ACROSS);
+  return sums.map(bucket => ({
+    cell: { level: bucketLevel, x: bucket[COLUMN], y: bucket[ROW] },
+    independent: bucket[INDEPENDENT],
+  }));
 }
 
 export const sizeOfCluster = ({ independent, chain, privateEquity }) =>

@@ -17,6 +17,17 @@ export const cellOfKey = (key, level = 0) => ({
 
 export const cellKey = point => keyOf(cellAt(point));
 
+/** The keys of the smallest cells that make up a larger one. */
+export function keysWithin({ level, x, y }) {
+  const across = 2 ** level;
+  return Array.from({ length: across ** 2 }, (_, index) =>
+    keyOf({
+      x: x * across + Math.floor(index / across),
+      y: y * across + (index % across),
+    }),
+  );
+}
+
 const justBelow = degrees => fromMicro(toMicro(degrees) - 1);
 
 /** The south-west and north-east cells that a box has points in. */

@@ -1,6 +1,6 @@
 // One business is often mapped twice: as a node and as the building around it.
 import { fromMicro } from '../../../domain/cells.js';
-import { metresBetween } from '../../../domain/distance.js';
+import { metresBetween, RADIANS } from '../../../domain/distance.js';
 
 // In microdegrees. The first is about 20 m: a door is on the wall, or just outside.
 const MARGIN = 200;
@@ -16,7 +16,7 @@ const farthest = (reach, sameSpot) =>
 /** How far from a site's middle a duplicate of it can be, at the most. */
 export function duplicateReach({ lat, latReach, lonReach }) {
   const sameSpot = SAME_SPOT_METRES * MICRO_PER_METRE;
-  const narrowing = Math.cos((fromMicro(lat) * Math.PI) / 180);
+  const narrowing = Math.cos(fromMicro(lat) * RADIANS);
   return {
     lat: farthest(latReach, sameSpot),
     lon: farthest(lonReach, sameSpot / narrowing),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { categoryById } from '../../../../domain/categories';
+import { TOP_LIST_LENGTH } from '../../../../domain/distance';
 import { errorMessage, isUnreachable } from '../../../api/client';
 import {
   EmptyState,
@@ -13,8 +14,6 @@ import { LocationPrompt, useOrigin } from '../../location';
 import { showPlaceOnMap } from '../../map';
 import { PlaceList, useNearestIndependents } from '../../place';
 
-const LIST_LENGTH = 50;
-
 export function TopListScreen({ navigation, route }) {
   const category = categoryById(route.params.categoryId);
   const { origin, fromDevice } = useOrigin();
@@ -23,7 +22,7 @@ export function TopListScreen({ navigation, route }) {
   const { rows, error, retry } = useNearestIndependents(
     fromDevice ? origin : firstOrigin,
     category.id,
-    LIST_LENGTH,
+    TOP_LIST_LENGTH,
   );
 
   const retrying = { label: 'Retry', onPress: () => retry() };

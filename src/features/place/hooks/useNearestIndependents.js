@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { cellAt } from '../../../../domain/cells';
+import { cellAt, WORLD } from '../../../../domain/cells';
 import { rankByDistance } from '../../../../domain/distance';
 import { isFlagged } from '../../../../domain/statuses';
 import { cachedPlaces } from '../api/cachedPlaces';
 import { nearestQuery } from '../api/cells';
-
-const EVERYWHERE = [-180, -90, 180, 90];
 
 /**
  * The nearest independents of a category as `{ place, miles }` rows. The server
@@ -18,7 +16,7 @@ export function useNearestIndependents(origin, categoryId, limit) {
   const cached = useQuery({
     queryKey: ['cachedIndependents', categoryId],
     queryFn: async () =>
-      (await cachedPlaces(EVERYWHERE)).filter(
+      (await cachedPlaces(WORLD)).filter(
         place =>
           place.categoryId === categoryId && !isFlagged(place.ownershipStatus),
       ),
