@@ -3,10 +3,7 @@ import { parentPort, Worker } from 'node:worker_threads';
 
 const MAX_WORKERS = 4;
 // With no limit, V8 lets a heap grow fourfold between collections.
-const HEAP_LIMITS = {
-  maxOldGenerationSizeMb: 1000,
-  maxYoungGenerationSizeMb: 96,
-};
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1000 };
 
 /** How many threads to use for work that is worth `wanted` of them. */
 export const workerCount = wanted =>
