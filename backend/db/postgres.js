@@ -70,6 +70,9 @@ const engineFor = connection => ({
   startsWith: (column, prefix) =>
     sql`(${sql.ref(column)} >= ${prefix} and starts_with(${sql.ref(column)}, ${prefix}))`,
 
+  // Bytes would travel as hex.
+  forSending: text => text,
+
   async insertRows(trx, table, columns, rows) {
     const text = `copy "${table}" ("${columns.join('","')}") from stdin`;
     await trx.executeQuery(CompiledQuery.raw(text, [new CopyRows(rows)]));

@@ -68,6 +68,9 @@ const engineFor = file => ({
   startsWith: (column, prefix) =>
     sql`${sql.ref(column)} between ${prefix} and ${`${prefix}\u{10FFFF}`}`,
 
+  // As bytes, long text is neither decoded nor encoded again.
+  forSending: text => sql`cast(${text} as blob)`,
+
   async insertRows(trx, table, columns, rows) {
     const text = `insert into "${table}" ("${columns.join('","')}") values (${columns.map(() => '?')})`;
     await trx.executeQuery(CompiledQuery.raw(text, [new ManyRows(rows)]));

@@ -29,7 +29,7 @@ function sendJsonBytes(res, bytes, encoding) {
   res.end(bytes);
 }
 
-/** Sends JSON text that anyone may cache, but must revalidate. */
+/** Sends JSON, as text or bytes, that anyone may cache, but must revalidate. */
 export async function sendPublic(req, res, json) {
   const bytes = Buffer.from(json);
   if (answerIfFresh(req, res, bytes)) return;

@@ -4,9 +4,9 @@ import zlib from 'node:zlib';
 import { cellBox } from '../../domain/cells.js';
 import { UserError } from '../errors.js';
 import { clustersInBox, sizeOfCluster } from './clusters.js';
-import { listJson } from './formats.js';
+import { packedJson, wrappingOf } from './formats.js';
 import { cornerCells } from './keys.js';
-import { recordTextsInBox, storedCells } from './queries.js';
+import { plainBodyOfBox, storedCells } from './queries.js';
 
 const gunzip = promisify(zlib.gunzip);
 
@@ -26,8 +26,7 @@ async function joinStoredCells(db, corners, format) {
   const cells = await storedCells(db, corners, format);
   refuseIfTooMany(sum(cells.map(cell => cell.place_count)));
   if (cells.length === 1) return { gzipped: cells[0].body };
-  // In both formats a body is one list inside the wrapping of an empty body.
-  const [opening, closing] = listJson([], format).split(/(?<=\[)/);
+  const [opening, closing] = wrappingOf(format);
   const bodies = await Promise.all(cells.map(cell => gunzip(cell.body)));
   const items = bodies.map(body =>
     body.toString().slice(opening.length, -closing.length),
@@ -45,7 +44,7 @@ function isWholeCells(box, [first, last]) {
 export async function boxBody(db, box, { category, format }) {
   const corners = cornerCells(box);
   const [first, last] = corners;
-  if (first.x !== last.x || first.y !== last.y) {
+  if (last.x - first.x > 1 || last.y - first.y > 1) {
     // Counting is instant, so a huge box is refused before anything is read.
     const clusters = await clustersInBox(db, box, category);
     refuseIfTooMany(sum(clusters.map(sizeOfCluster)));
@@ -53,10 +52,12 @@ export async function boxBody(db, box, { category, format }) {
   if (!category && isWholeCells(box, corners)) {
     return joinStoredCells(db, corners, format);
   }
-  const texts = await recordTextsInBox(db, box, {
+  const { count, json } = await plainBodyOfBox(db, box, {
     category,
     limit: MAX_PLACES + 1,
   });
-  refuseIfTooMany(texts.length);
-  return { json: listJson(texts, format) };
+  refuseIfTooMany(count);
+  return {
+    json: format === 'packed' ? packedJson(JSON.parse(json).places) : json,
+  };
 }

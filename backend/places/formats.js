@@ -9,3 +9,6 @@ export const listJson = (recordTexts, format) =>
   format === 'packed'
     ? packedJson(recordTexts.map(text => JSON.parse(text)))
     : plainJson(recordTexts);
+
+/** In both formats a body is one list between these two texts. */
+export const wrappingOf = format => listJson([], format).split(/(?<=\[)/);

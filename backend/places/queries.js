@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { splitAtAntimeridian } from '../../domain/cells.js';
 import { isFlagged, OWNERSHIP_STATUSES } from '../../domain/statuses.js';
-import { isOneOf, visibleAt } from '../db/index.js';
+import { engineOf, isOneOf, visibleAt } from '../db/index.js';
+import { wrappingOf } from './formats.js';
 import { cornerCells, keyBetween } from './keys.js';
 import { readState, serialOf } from './state.js';
 
@@ -49,21 +50,29 @@ export async function findPlace(db, id, options) {
   return place;
 }
 
-/** Records as their stored JSON text, for a box that does not cross 180°. */
-export async function recordTextsInBox(db, box, { category, limit } = {}) {
-  const rows = await livePlaces(db)
+/**
+ * `{ count, json }`: the plain body for a box that does not cross 180°. The
+ * database joins the records, which costs half of fetching each.
+ */
+export async function plainBodyOfBox(db, box, { category, limit } = {}) {
+  const found = livePlaces(db)
     .select('record')
     .where(inBox(box, category))
-    .$if(Boolean(limit), query => query.limit(limit))
-    .execute();
-  return rows.map(row => row.record);
+    .$if(Boolean(limit), query => query.limit(limit));
+  const [opening, closing] = wrappingOf('plain');
+  const json = sql`${opening} || coalesce(string_agg(record, ','), '') || ${closing}`;
+  return db
+    .selectFrom(found.as('found'))
+    .select(eb => eb.fn.countAll().as('count'))
+    .select(engineOf(db).forSending(json).as('json'))
+    .executeTakeFirstOrThrow();
 }
 
 export async function placesInBox(db, box) {
-  const texts = await Promise.all(
-    splitAtAntimeridian(box).map(part => recordTextsInBox(db, part)),
+  const bodies = await Promise.all(
+    splitAtAntimeridian(box).map(part => plainBodyOfBox(db, part)),
   );
-  return texts.flat().map(text => JSON.parse(text));
+  return bodies.flatMap(({ json }) => JSON.parse(json).places);
 }
 
 export const storedCells = (db, corners, format) =>
