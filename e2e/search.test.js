@@ -6,6 +6,7 @@ import { metresBetween } from '../domain/distance.js';
 import {
   editPlace,
   expectAccessible,
+  goOffline,
   mapAtRest,
   needsBrowser,
   openApp,
@@ -75,6 +76,15 @@ describe('search', { skip: needsBrowser }, () => {
     await heading(page, /Report/).waitFor();
   });
 
+  test('a missing place can be reported from under results that only resemble it', async t => {
+    const page = await openApp(t, await startTown(t), { location: HOME });
+    await waitForPin(page, 'Pearl House');
+    await searchFor(page, 'Pearl Horse');
+    await row(page, 'Pearl House').waitFor();
+    await row(page, 'Report a missing place').click();
+    await heading(page, 'Report a missing place').waitFor();
+  });
+
   test('a bought vet shows under "Chains & PE" with the toggle off', async t => {
     const server = await startTestServer(t, { sample: true });
     const page = await openApp(t, server, {
@@ -131,7 +141,7 @@ describe('search', { skip: needsBrowser }, () => {
   test('offline it searches saved places, and catches up once online', async t => {
     const page = await openApp(t, await startTown(t), { location: HOME });
     await waitForPin(page, 'Pearl House');
-    await page.context().setOffline(true);
+    await goOffline(page);
     await searchFor(page, 'boba');
     await row(page, 'Pearl House').waitFor();
     await searchAtRest(page);

@@ -56,3 +56,14 @@ export async function openApp(
   await page.goto(server.url);
   return page;
 }
+
+/** Cuts the connection, once the code that follows the first pins has come. */
+export async function goOffline(page) {
+  await page.waitForFunction(
+    () =>
+      performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.includes('/parts-')).length === 2,
+  );
+  await page.context().setOffline(true);
+}

@@ -9,6 +9,8 @@ export function PlaceRow({ place, miles, note, onPress }) {
   const { icon, tone, short } = STATUS_LOOKS[place.ownershipStatus];
   const category = categoryOf(place).label;
   const distance = miles === undefined ? null : formatMiles(miles);
+  // A line never breaks between a house number and its street.
+  const street = place.street?.replace(' ', '\u00a0');
   return (
     <Card testID="place-row" onPress={onPress} style={styles.card}>
       <View style={styles.row}>
@@ -27,7 +29,7 @@ export function PlaceRow({ place, miles, note, onPress }) {
               numberOfLines={2}
               style={[styles.fill, styles.details]}
             >
-              {[category, place.street].filter(Boolean).join(' · ')}
+              {[category, street].filter(Boolean).join(' · ')}
             </Text>
             <StatusPill label={short} icon={icon} tone={tone} />
           </View>

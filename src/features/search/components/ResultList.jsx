@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MenuRow, Notice, SectionLabel } from '../../../components';
+import { Button, MenuRow, Notice, SectionLabel } from '../../../components';
 import { GUTTER } from '../../../theme';
 import { showPlaceOnMap, showPointOnMap } from '../../map';
 import { PlaceRow } from '../../place';
@@ -38,7 +38,7 @@ const renderItem = ({ item }) => (
   <View style={styles.item}>{CONTENT[item.type](item)}</View>
 );
 
-export function ResultList({ items, query }) {
+export function ResultList({ items, query, closingAction }) {
   const list = useRef(null);
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -52,6 +52,13 @@ export function ResultList({ items, query }) {
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
+      ListFooterComponent={
+        closingAction && (
+          <View style={styles.item}>
+            <Button {...closingAction} />
+          </View>
+        )
+      }
       // Better matches arrive at the top and must not land out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       // In a browser any scroll counts as a drag, and would blur the field.

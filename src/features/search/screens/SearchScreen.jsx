@@ -16,7 +16,7 @@ import { useAddresses } from '../hooks/useAddresses';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { resultItems } from '../resultItems';
 
-function NoResults({ hasQuery, isLoading, onReport }) {
+function NoResults({ hasQuery, isLoading, reportAction }) {
   if (!hasQuery) {
     return (
       <EmptyState
@@ -31,13 +31,7 @@ function NoResults({ hasQuery, isLoading, onReport }) {
     <EmptyState
       icon="search"
       title="No matches — try a broader word."
-      action={
-        onReport && {
-          label: 'Report a missing place',
-          kind: 'secondary',
-          onPress: onReport,
-        }
-      }
+      action={reportAction}
     />
   );
 }
@@ -52,8 +46,12 @@ export function SearchScreen({ navigation }) {
 
   const hasQuery = parseQuery(text).length > 0;
   const items = hasQuery ? resultItems({ rows, addresses, showsFlagged }) : [];
-  const reportMissing = () =>
-    navigation.navigate('Report', { missing: true, name: text.trim() });
+  const reportAction = isOnline && {
+    label: 'Report a missing place',
+    kind: 'secondary',
+    onPress: () =>
+      navigation.navigate('Report', { missing: true, name: text.trim() }),
+  };
 
   return (
     <Screen title="Search" scroll={false}>
@@ -66,7 +64,7 @@ export function SearchScreen({ navigation }) {
         {!isOnline && <OfflineNotice />}
       </View>
       {items.length > 0 ? (
-        <ResultList items={items} query={text} />
+        <ResultList items={items} query={text} closingAction={reportAction} />
       ) : (
         <ScrollView
           tabIndex={0}
@@ -76,7 +74,7 @@ export function SearchScreen({ navigation }) {
           <NoResults
             hasQuery={hasQuery}
             isLoading={isLoadingPlaces || isLoadingAddresses}
-            onReport={isOnline ? reportMissing : undefined}
+            reportAction={reportAction}
           />
         </ScrollView>
       )}
