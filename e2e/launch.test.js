@@ -13,6 +13,7 @@ const HERE = { lat: 46.871234, lon: -113.993456 };
 const CAFE = { ...HERE, name: 'Fern Café' };
 
 const isLaterCode = url => /\/parts-\w+\.js$/.test(url.pathname);
+const refuseLaterCode = page => page.route(isLaterCode, route => route.abort());
 
 describe('launch in a browser', { skip: needsBrowser }, () => {
   test(
@@ -53,7 +54,7 @@ describe('launch in a browser', { skip: needsBrowser }, () => {
     const { server } = await serveShops(t, [CAFE]);
     const page = await openApp(t, server, {
       location: HERE,
-      prepare: opened => opened.route(isLaterCode, route => route.abort()),
+      prepare: refuseLaterCode,
     });
     await waitForPin(page, CAFE.name);
     await page.getByRole('tab', { name: 'More' }).click();
@@ -61,5 +62,20 @@ describe('launch in a browser', { skip: needsBrowser }, () => {
     await page.unrouteAll();
     await page.getByRole('button', { name: 'Retry' }).click();
     await page.getByRole('button', { name: /Saved places/ }).waitFor();
+  });
+
+  test('a screen that a lost connection held back opens once it returns', async t => {
+    const { server } = await serveShops(t, [CAFE]);
+    const page = await openApp(t, server, {
+      location: HERE,
+      prepare: refuseLaterCode,
+    });
+    await waitForPin(page, CAFE.name);
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: /^Search shops/ }).click();
+    await page.getByText('Could not load this part of the app').waitFor();
+    await page.unrouteAll();
+    await page.context().setOffline(false);
+    await page.getByRole('textbox', { name: 'Search' }).waitFor();
   });
 });

@@ -5,7 +5,12 @@ import { startTestServer } from '../__tests__/support/index.js';
 import { START, startMembers } from '../__tests__/support/members.js';
 import { SAMPLE } from '../backend/sample/index.js';
 import { formatMiles, milesBetween } from '../domain/distance.js';
-import { expectAccessible, needsBrowser, openApp } from './support/index.js';
+import {
+  expectAccessible,
+  goOffline,
+  needsBrowser,
+  openApp,
+} from './support/index.js';
 import { signInToReview } from './support/review.js';
 
 const SAMPLE_TOWN = { sample: true, standIns: true };
@@ -114,7 +119,7 @@ describe('membership in the browser', { skip: needsBrowser }, () => {
     await press(page, 'Restore purchase');
     await sees(page, 'There is no purchase to restore.');
 
-    await page.context().setOffline(true);
+    await goOffline(page);
     await sees(page, 'Payment needs a connection.');
     assert.ok(await button(page, 'Pay $5 a year').isDisabled());
   });

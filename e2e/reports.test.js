@@ -5,6 +5,7 @@ import { seedPlaces, startTestServer } from '../__tests__/support/index.js';
 import { shopFacts } from '../__tests__/support/reports.js';
 import {
   expectAccessible,
+  goOffline,
   lookAt,
   needsBrowser,
   openApp,
@@ -114,13 +115,13 @@ describe('reports in the app', { skip: needsBrowser }, () => {
     await openCard(page, shop);
 
     await t.test('11: offline, Report is disabled', async () => {
-      await page.context().setOffline(true);
+      await goOffline(page);
       await offline.waitFor();
       assert.ok(await button(page, 'Report a mistake').isDisabled());
       await page.context().setOffline(false);
       await button(page, 'Report a mistake').click();
       await draft.fill(CORRECTION);
-      await page.context().setOffline(true);
+      await goOffline(page);
       await offline.filter({ visible: true }).waitFor();
       assert.ok(await button(page, 'Submit report').isDisabled());
       await expectAccessible(page);
