@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { bulkTransaction, engineOf, isOneOf } from './engine.js';
 
-export const NEVER = 2_147_483_647;
+const NEVER = 2_147_483_647;
 
 const ROWS_PER_SCAN = 200_000;
 const ROWS_PER_TRANSACTION = 2000;

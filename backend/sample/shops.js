@@ -12,7 +12,7 @@ import {
   TOWN,
 } from './streets.js';
 
-export const SAMPLE_DATE = '2026-01-15';
+const SAMPLE_DATE = '2026-01-15';
 export const BOUGHT_VET_NAME = 'Quillfeather Animal Hospital';
 
 const FIRST_HALVES =

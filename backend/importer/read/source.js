@@ -17,7 +17,7 @@ const FILE_FAULTS = {
   EISDIR: 'it is a folder.',
 };
 
-export const isUrl = source => /^https?:\/\//i.test(source);
+const isUrl = source => /^https?:\/\//i.test(source);
 
 /** A name to show and store, without a URL's query, which may hold a key. */
 export function sourceName(source) {

@@ -35,7 +35,7 @@ export function siteBox(parts) {
 }
 
 /** The unbroken stretches of a way. */
-export function stretchesOf(points) {
+function stretchesOf(points) {
   const stretches = [[]];
   for (const point of points) {
     if (point) stretches.at(-1).push(point);
