@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
+import { connect } from './db/index.js';
 import { UserError } from './errors.js';
 
 const DRAIN_LIMIT_MS = 15_000;
@@ -41,20 +42,25 @@ export async function listen(context) {
   return { url, server, close: () => drain(server) };
 }
 
-/** Serves until SIGINT or SIGTERM, then drains. */
-export async function serveUntilStopped({ db, settings, standIns }) {
-  const { url, close } = await listen({
-    db,
-    settings,
-    standIns,
-    env: process.env,
-    now: () => new Date(),
-    log: line => console.error(line),
-  });
-  const stopped = new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
-  console.log(`Independent Shop Map is at ${url}`);
-  await stopped;
-  await close();
+/** Serves a migrated database until SIGINT or SIGTERM, then drains. */
+export async function serveUntilStopped({ settings, standIns }) {
+  const db = await connect({ ...settings, isServing: true });
+  try {
+    const { url, close } = await listen({
+      db,
+      settings,
+      standIns,
+      env: process.env,
+      now: () => new Date(),
+      log: line => console.error(line),
+    });
+    const stopped = new Promise(resolve => {
+      process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    });
+    console.log(`Independent Shop Map is at ${url}`);
+    await stopped;
+    await close();
+  } finally {
+    await db.destroy();
+  }
 }

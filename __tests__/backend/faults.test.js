@@ -6,7 +6,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { revise } from '../../backend/places/index.js';
+import { isDatabaseOutage, writeTransaction } from '../../backend/db/index.js';
+import { findPlace, reviewPlace, revise } from '../../backend/places/index.js';
 import { makeReviewer, signUp } from '../support/accounts.js';
 import { connect, postgresEnv } from '../support/databases.js';
 import {
@@ -133,33 +134,57 @@ test(
   },
 );
 
-test(
-  'a database outage is 503, and then passes',
-  { skip: needsPostgres },
-  async t => {
-    const env = await postgresEnv(t);
-    const relay = await startRelay(t, env.DATABASE_URL);
-    const server = await startServerProcess(t, 'serve', {
-      ...env,
-      DATABASE_URL: relay.url,
-    });
-    const user = await signUp(server, 'ada@example.com');
-    const [place] = await seedShops((await connect(t, env)).db, 1);
-    const statuses = async () => {
-      const answers = await Promise.all([
-        server.request('GET', '/health'),
-        server.request('GET', '/places?bbox=-74,40,-73,41'),
-        report(server, user, place),
-      ]);
-      return answers.map(answer => answer.status);
-    };
+const mayHang = { skip: needsPostgres, timeout: 90_000 };
 
+for (const outage of ['cut', 'silence'])
+  test(
+    `a database outage is 503, and then passes: ${outage}`,
+    mayHang,
+    async t => {
+      const env = await postgresEnv(t);
+      const relay = await startRelay(t, env.DATABASE_URL);
+      const server = await startServerProcess(t, 'serve', {
+        ...env,
+        DATABASE_URL: relay.url,
+      });
+      const user = await signUp(server, 'ada@example.com');
+      const [place] = await seedShops((await connect(t, env)).db, 1);
+      const statuses = async () => {
+        const answers = await Promise.all([
+          server.request('GET', '/health'),
+          server.request('GET', '/places?bbox=-74,40,-73,41'),
+          report(server, user, place),
+        ]);
+        return answers.map(answer => answer.status);
+      };
+
+      relay[outage]();
+      assert.deepEqual(await statuses(), [503, 503, 503]);
+      await relay.restore();
+      assert.deepEqual(await statuses(), [200, 200, 201]);
+    },
+  );
+
+test('a writer that loses its network frees the others', mayHang, async t => {
+  const env = await postgresEnv(t);
+  const { db } = await connect(t, env);
+  const relay = await startRelay(t, env.DATABASE_URL);
+  const lost = await connect(t, { DATABASE_URL: relay.url });
+  const [place] = await seedShops(db, 1);
+
+  const stranded = writeTransaction(lost.db, async trx => {
+    await reviewPlace(trx, place.id, { fields: { name: 'Never Saved' } });
+    relay.silence();
+    await writeTransaction(db, other =>
+      reviewPlace(other, place.id, { fields: { city: 'Salem' } }),
+    );
     relay.cut();
-    assert.deepEqual(await statuses(), [503, 503, 503]);
-    await relay.restore();
-    assert.deepEqual(await statuses(), [200, 200, 201]);
-  },
-);
+  });
+
+  await assert.rejects(stranded, isDatabaseOutage);
+  const { name, city } = await findPlace(db, place.id);
+  assert.deepEqual([name, city], [place.name, 'Salem']);
+});
 
 test('SIGTERM answers the request under way, then exits', async t => {
   const server = await startServerProcess(t, 'serve', {

@@ -45,11 +45,15 @@ export async function startServerProcess(t, verb, env) {
   return { ...running, url, request: requestsTo(url) };
 }
 
-/** A loopback relay to the test database, which can be cut and restored. */
+/**
+ * A loopback relay to the test database. `cut` refuses connections, `silence`
+ * leaves them open and unanswered, and `restore` serves new ones again.
+ */
 export async function startRelay(t, databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = new Set();
+  let isSilent = false;
   const relay = net.createServer(client => {
     const database = net.connect(target);
     for (const [from, to] of [
@@ -57,7 +61,8 @@ export async function startRelay(t, databaseUrl) {
       [database, client],
     ]) {
       sockets.add(from);
-      from.on('error', () => to.destroy()).pipe(to);
+      from.on('error', () => to.destroy());
+      if (!isSilent) from.pipe(to);
     }
   });
   const open = port => once(relay.listen(port, '127.0.0.1'), 'listening');
@@ -65,8 +70,16 @@ export async function startRelay(t, databaseUrl) {
     relay.close();
     for (const socket of sockets) socket.destroy();
   }
+  function silence() {
+    isSilent = true;
+    for (const socket of sockets) socket.unpipe();
+  }
+  async function restore() {
+    isSilent = false;
+    if (!relay.listening) await open(Number(url.port));
+  }
   await open(0);
   onTeardown(t, cut);
   url.host = `127.0.0.1:${relay.address().port}`;
-  return { url: url.href, cut, restore: () => open(Number(url.port)) };
+  return { url: url.href, cut, silence, restore };
 }

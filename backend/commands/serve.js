@@ -2,11 +2,15 @@ import { applyUpdatedFacts } from '../ownership/index.js';
 import { hasPlaces } from '../places/index.js';
 import { serveUntilStopped } from '../server.js';
 
-export const run = withDatabase =>
-  withDatabase(async ({ db, settings }) => {
-    await applyUpdatedFacts(db);
-    if (!(await hasPlaces(db))) {
-      console.log('There are no places yet. Add some with the import command.');
-    }
-    await serveUntilStopped({ db, settings, standIns: false });
-  });
+async function prepare({ db, settings }) {
+  await applyUpdatedFacts(db);
+  if (!(await hasPlaces(db))) {
+    console.log('There are no places yet. Add some with the import command.');
+  }
+  return settings;
+}
+
+export async function run(withDatabase) {
+  const settings = await withDatabase(prepare);
+  await serveUntilStopped({ settings, standIns: false });
+}

@@ -7,9 +7,9 @@ import { serveUntilStopped } from '../server.js';
 import { sampleSettings } from '../settings.js';
 import { runImport } from './import.js';
 
-async function serveWithStandIns({ db, settings }) {
+async function prepare({ db, settings }) {
   await applyUpdatedFacts(db);
-  await serveUntilStopped({ db, settings, standIns: true });
+  return settings;
 }
 
 // Built under another name, so that an interrupted build is never served.
@@ -24,17 +24,18 @@ async function buildSample(file) {
   rmSync(`${draft}.lock`);
 }
 
-export const run = (withDatabase, extracts) =>
-  withDatabase(async real => {
+async function prepareSample(realSettings) {
+  const sample = sampleSettings(realSettings);
+  if (!existsSync(sample.databaseFile)) await buildSample(sample.databaseFile);
+  console.log('Nothing is imported yet, so this shows a made-up sample town.');
+  return usingDatabase(sample, prepare);
+}
+
+export async function run(withDatabase, extracts) {
+  const settings = await withDatabase(async real => {
     if (extracts.length) await runImport(real.db, extracts);
-    if (real.settings.databaseUrl || (await hasPlaces(real.db))) {
-      return serveWithStandIns(real);
-    }
-    const sample = sampleSettings(real.settings);
-    if (!existsSync(sample.databaseFile))
-      await buildSample(sample.databaseFile);
-    console.log(
-      'Nothing is imported yet, so this shows a made-up sample town.',
-    );
-    return usingDatabase(sample, serveWithStandIns);
+    const showsReal = real.settings.databaseUrl || (await hasPlaces(real.db));
+    return showsReal ? prepare(real) : prepareSample(real.settings);
   });
+  await serveUntilStopped({ settings, standIns: true });
+}

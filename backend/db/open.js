@@ -29,11 +29,14 @@ async function migrate(db) {
   if (error) throw error;
 }
 
-/** Connects with no migration. `isBulkOnly` is for a thread that only stages rows. */
-export async function connect({ databaseUrl, databaseFile, isBulkOnly }) {
+/**
+ * Connects with no migration. `isBulkOnly` is for a thread that only stages
+ * rows, and `isServing` for requests, none of whose queries may take long.
+ */
+export async function connect({ databaseUrl, databaseFile, ...use }) {
   return databaseUrl
-    ? (await import('./postgres.js')).connectPostgres(databaseUrl, isBulkOnly)
-    : (await import('./sqlite.js')).connectSqlite(databaseFile, isBulkOnly);
+    ? (await import('./postgres.js')).connectPostgres(databaseUrl, use)
+    : (await import('./sqlite.js')).connectSqlite(databaseFile, use);
 }
 
 export async function openDatabase({ databaseUrl, databaseFile }) {

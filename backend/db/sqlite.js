@@ -82,7 +82,7 @@ const engineFor = file => ({
   async refreshStatistics() {},
 });
 
-export function connectSqlite(file, isBulkOnly) {
+export function connectSqlite(file, { isBulkOnly }) {
   const adapter = new TransactionalAdapter();
   adapter.engine = engineFor(file);
   return new Kysely({
