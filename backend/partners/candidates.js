@@ -2,7 +2,7 @@ import { cellsCovering } from '../../domain/cells.js';
 import { METRES_PER_MILE, boxAround } from '../../domain/distance.js';
 import { foldText } from '../../domain/text.js';
 import { ownDomain } from '../ownership/index.js';
-import { keyOfCell } from '../places/index.js';
+import { isOffTheMap, keyOfCell } from '../places/index.js';
 import {
   SAME_SPOT_METRES,
   addressSigns,
@@ -117,7 +117,7 @@ export async function findCandidates(revision, rows) {
     await candidateSerials(revision, rows),
   )) {
     for (const { serial, record } of entries.filter(
-      entry => !(entry.review?.closed ?? entry.removed),
+      entry => !isOffTheMap(entry),
     )) {
       places.push({
         ...describe({

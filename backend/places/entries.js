@@ -103,6 +103,10 @@ function factsBeyond(record, facts) {
   return beyond;
 }
 
+/** A reviewer's word, if any, outranks the imports'. */
+export const isOffTheMap = ({ review, removed }) =>
+  review?.closed ?? Boolean(removed);
+
 /** An entry's public `record`, and its `row` of the places table. */
 export function composePlace(entry, review, { idPrefix, updatedAt }) {
   const { serial, facts, links = {} } = entry;
@@ -128,8 +132,8 @@ export function composePlace(entry, review, { idPrefix, updatedAt }) {
     state: record.state,
     zip: record.zip,
     import_id: entry.importId ?? null,
-    // `dropped` is the imports' word alone; a reviewer's, if any, outranks it.
-    removed: Number(review?.closed ?? Boolean(entry.removed)),
+    removed: Number(isOffTheMap({ review, removed: entry.removed })),
+    // The imports' word alone.
     dropped: Number(Boolean(entry.removed)),
     facts: JSON.stringify(factsBeyond(record, facts)),
     links: JSON.stringify(links),

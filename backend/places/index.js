@@ -1,3 +1,4 @@
+export { isOffTheMap } from './entries.js';
 export { cellKey, keyOf as keyOfCell } from './keys.js';
 export {
   findPlace,

@@ -2,7 +2,12 @@ import { visibleAt } from '../db/index.js';
 import { notFound } from '../errors.js';
 import { hasSameAddress } from '../geocode/index.js';
 import { rebuildCellsNow } from './cells.js';
-import { composePlace, insertPlaces, readEntries } from './entries.js';
+import {
+  composePlace,
+  insertPlaces,
+  isOffTheMap,
+  readEntries,
+} from './entries.js';
 import { cellKey } from './keys.js';
 import { withRemovedFlag } from './queries.js';
 import { readState, serialOf, takeSerials } from './state.js';
@@ -80,7 +85,7 @@ export async function reviewPlace(trx, placeId, edit) {
   }
 
   const keys = new Set([row.cell, cellKey(entry.record ?? record)]);
-  const wasRemoved = entry.review?.closed ?? entry.removed;
+  const wasRemoved = isOffTheMap(entry);
   await rebuildCellsNow(trx, generation, keys, {
     keepsAddresses:
       Boolean(placeId) &&
