@@ -31,7 +31,7 @@ function sendJsonBytes(res, bytes, encoding) {
 
 /** Sends JSON, as text or bytes, that anyone may cache, but must revalidate. */
 export async function sendPublic(req, res, json) {
-  const bytes = Buffer.from(json);
+  const bytes = Buffer.isBuffer(json) ? json : Buffer.from(json);
   if (answerIfFresh(req, res, bytes)) return;
   if (bytes.length < MIN_BYTES_TO_COMPRESS || !wantsGzip(req)) {
     sendJsonBytes(res, bytes);
