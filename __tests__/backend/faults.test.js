@@ -18,7 +18,7 @@ import {
   startTestServer,
   temporaryFolder,
 } from '../support/index.js';
-import { consistentPlaces } from '../support/places.js';
+import { consistentPlaces, editPlace } from '../support/places.js';
 import {
   startNode,
   startRelay,
@@ -175,9 +175,7 @@ test('a writer that loses its network frees the others', mayHang, async t => {
   const stranded = writeTransaction(lost.db, async trx => {
     await reviewPlace(trx, place.id, { fields: { name: 'Never Saved' } });
     relay.silence();
-    await writeTransaction(db, other =>
-      reviewPlace(other, place.id, { fields: { city: 'Salem' } }),
-    );
+    await editPlace(db, place.id, { fields: { city: 'Salem' } });
     relay.cut();
   });
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { writeTransaction } from '../../backend/db/index.js';
 import { importExtracts } from '../../backend/importer/index.js';
-import { findPlace, reviewPlace } from '../../backend/places/index.js';
+import { findPlace } from '../../backend/places/index.js';
 import {
   importElements,
   near,
@@ -17,10 +16,9 @@ import {
   xmlText,
 } from '../support/extracts.js';
 import { eachDatabase } from '../support/index.js';
+import { editPlace } from '../support/places.js';
 
 const vet = (name, tags) => ({ amenity: 'veterinary', name, ...tags });
-const review = (db, id, edit) =>
-  writeTransaction(db, trx => reviewPlace(trx, id, edit));
 const BOUGHT = {
   ownershipStatus: 'private_equity',
   ownerName: 'Example Capital',
@@ -99,7 +97,7 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
     test(`a new tenant inherits nothing: ${title}`, async t => {
       const { db, load } = await town(t, [node(1, former)]);
       const { id } = await placeNamed(db, former.name);
-      await review(db, id, {
+      await editPlace(db, id, {
         fields: { street: '9 Oak Street' },
         ownership: BOUGHT,
       });
@@ -171,7 +169,7 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
       node(1, vet('Elm Vet', { phone: '406-555-0101' })),
     ]);
     const { id } = await placeNamed(db, 'Elm Vet');
-    await review(db, id, {
+    await editPlace(db, id, {
       fields: { name: 'Paws', phone: '+14065550199' },
       ownership: BOUGHT,
     });
@@ -188,7 +186,7 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
 
   test('a place that a reviewer closed stays closed', async t => {
     const { db, load } = await town(t, [node(1, vet('Elm Vet'))]);
-    await review(db, (await placeNamed(db, 'Elm Vet')).id, { closed: true });
+    await editPlace(db, (await placeNamed(db, 'Elm Vet')).id, { closed: true });
     assert.equal((await load([node(1, vet('Elm Vet'))])).added, 0);
     await load([node(1, vet('Elm Vet', { opening_hours: '24/7' }))]);
     assert.equal(await placeNamed(db, 'Elm Vet'), undefined);
@@ -196,7 +194,7 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
 
   test('a place that a reviewer added stays, and is not doubled once it is mapped', async t => {
     const { db, load } = await town(t, []);
-    const { after } = await review(db, null, {
+    const after = await editPlace(db, null, {
       fields: { name: 'Elm Vet', categoryId: 'vet', ...TOWN },
     });
     assert.equal((await load([])).removed, 0);
@@ -215,7 +213,7 @@ eachDatabase('A place across imports', ({ openTestDatabase }) => {
     await importExtracts(db, [file], {
       onProgress(step) {
         if (step === 'Finishing')
-          reviewing ??= review(db, id, { fields: { city: 'Helena' } });
+          reviewing ??= editPlace(db, id, { fields: { city: 'Helena' } });
       },
     });
     await reviewing;

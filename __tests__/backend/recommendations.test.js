@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
-import { writeTransaction } from '../../backend/db/index.js';
-import { reviewPlace } from '../../backend/places/index.js';
 import { makeReviewer } from '../support/accounts.js';
 import { eachDatabase, makeFacts, seedPlaces } from '../support/index.js';
 import { YEAR_END, startMembers } from '../support/members.js';
+import { editPlace } from '../support/places.js';
 
 const VISITOR = {};
 const PICKS = '/admin/recommendations';
@@ -45,8 +44,7 @@ eachDatabase('recommendations', ({ startTestServer }) => {
         review('POST', PICKS, { placeId: place.id, note: 'Good.', ...fields }),
       setReady: recommendationsReady =>
         review('POST', '/admin/categories/cafe', { recommendationsReady }),
-      edit: (place, change) =>
-        writeTransaction(server.db, trx => reviewPlace(trx, place.id, change)),
+      edit: (place, change) => editPlace(server.db, place.id, change),
       join() {
         stores.apple.set('1', { tier: 5, expires: YEAR_END });
         return confirm('app_store', '1');

@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { importExtracts } from '../../backend/importer/index.js';
 import { placesInBox } from '../../backend/places/index.js';
+import { WORLD } from '../../domain/cells.js';
 import { temporaryFolder } from './teardown.js';
 
 export const TOWN = { lat: 46.6, lon: -112.02 };
@@ -110,7 +111,7 @@ export const importElements = (t, db, elements, header) =>
   importContents(t, db, xmlText(elements, header));
 
 export async function placesOnMap(db) {
-  const places = await placesInBox(db, [-180, -90, 180, 90]);
+  const places = await placesInBox(db, WORLD);
   return places.sort((a, b) => a.name.localeCompare(b.name) || a.lat - b.lat);
 }
 

@@ -1,11 +1,9 @@
 import { boxContains, splitAtAntimeridian } from '../cells.js';
-import { milesBetween } from '../distance.js';
+import { milesBetween, RADIANS } from '../distance.js';
 import { isFlagged } from '../statuses.js';
 import { FIELDS } from './fields.js';
 
 const MAX_RESULTS = 50;
-
-const RADIANS = Math.PI / 180;
 
 // Points on the unit sphere: the straight line between two of them orders
 // places exactly as the haversine does, with no trigonometry per keystroke.

@@ -1,4 +1,5 @@
 import { cellSize, MAX_CELL_LEVEL } from '../../../../domain/cells.js';
+import { RADIANS } from '../../../../domain/distance.js';
 
 export const MIN_ZOOM = 1.5;
 export const PINS_ZOOM = 12;
@@ -20,7 +21,7 @@ export const wholeCountryZoom = width =>
 export function boxOnScreen({ lat, lon }, zoom, { width, height }) {
   const half = degreesPerPoint(zoom) / 2;
   const across = width * half;
-  const up = height * half * Math.cos((lat * Math.PI) / 180);
+  const up = height * half * Math.cos(lat * RADIANS);
   return [lon - across, lat - up, lon + across, lat + up];
 }
 
